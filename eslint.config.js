@@ -1,0 +1,37 @@
+const { defineConfig, globalIgnores } = require("eslint/config");
+const expo = require("eslint-config-expo/flat");
+const globals = require("globals");
+
+// Imports go one way. Each folder may import itself and the folders listed beside it.
+const MAY_IMPORT = {
+  rules: [],
+  src: ["rules"],
+  engine: ["rules"],
+  coach: ["rules"],
+  server: ["rules", "engine", "coach"],
+  cli: ["rules", "engine", "coach", "server"],
+};
+const FOLDERS = [...Object.keys(MAY_IMPORT), "drawn", "bench", "scripts", "test"];
+
+const zones = Object.entries(MAY_IMPORT).map(([folder, allowed]) => ({
+  target: folder,
+  from: FOLDERS.filter((other) => other !== folder && !allowed.includes(other)),
+  message: `${folder}/ may import only: ${[folder, ...allowed].join(", ")}.`,
+}));
+
+module.exports = defineConfig([
+  globalIgnores(["dist/", ".expo/", "ios/", "android/", "data/", "out/"]),
+  expo,
+  {
+    rules: {
+      "import/named": "error",
+      "import/no-restricted-paths": ["error", { basePath: __dirname, zones }],
+      "no-unused-vars": ["error", { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: ["{engine,coach,server,cli,drawn,bench,scripts,test}/**/*.js", "*.config.js"],
+    languageOptions: { ecmaVersion: "latest", globals: globals.node },
+  },
+  { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
+]);

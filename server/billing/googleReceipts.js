@@ -1,0 +1,62 @@
+import { playApi } from "./playApi.js";
+import { ReceiptRefusal } from "./receiptRefusal.js";
+
+// A token goes into a URL, and its hash marks it as spent, so it may have one spelling only and cannot be a path.
+const PURCHASE_TOKEN = /^[\w-][\w.-]*$/;
+
+// "Canceled" means that it will not renew: the period already paid for still runs.
+const PAID_UP = ["SUBSCRIPTION_STATE_ACTIVE", "SUBSCRIPTION_STATE_IN_GRACE_PERIOD", "SUBSCRIPTION_STATE_CANCELED"];
+
+/**
+ * Checks Google Play purchase tokens. Google refunds what is not consumed or acknowledged within three days, so the
+ * caller runs `finish` once the purchase is recorded, and again whenever the receipt comes back.
+ */
+export function googleReceipts({ environment, ...connection }) {
+  const api = playApi(connection);
+
+  function lineFor(product, lines, isTest) {
+    const line = lines?.find(({ productId }) => productId === product.id);
+    if (!line || (isTest && environment !== "sandbox")) throw new ReceiptRefusal("receipt_invalid");
+    return line;
+  }
+
+  async function verifyPack(product, token) {
+    const purchase = await api.get(`productsv2/tokens/${token}`);
+    const { productOfferDetails: offer } = lineFor(product, purchase.productLineItem, purchase.testPurchaseContext);
+    const state = purchase.purchaseStateContext?.purchaseState;
+    if (state !== "PURCHASED" && state !== "CANCELLED") throw new ReceiptRefusal("purchase_pending");
+    const consumed = offer?.consumptionState === "CONSUMPTION_STATE_CONSUMED";
+    return {
+      reference: token,
+      quantity: offer?.quantity ?? 1,
+      periodEnd: null,
+      accountId: purchase.obfuscatedExternalAccountId,
+      revoked: state === "CANCELLED",
+      finish: consumed ? undefined : () => api.post(`products/${product.id}/tokens/${token}:consume`),
+    };
+  }
+
+  async function verifySubscription(product, token) {
+    const purchase = await api.get(`subscriptionsv2/tokens/${token}`);
+    const line = lineFor(product, purchase.lineItems, purchase.testPurchase);
+    if (purchase.subscriptionState === "SUBSCRIPTION_STATE_PENDING") throw new ReceiptRefusal("purchase_pending");
+    if (!line.latestSuccessfulOrderId || !line.expiryTime) throw new ReceiptRefusal("receipt_invalid");
+    const acknowledged = purchase.acknowledgementState === "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED";
+    return {
+      // The token stays the same through renewals; each paid period has its own order.
+      reference: line.latestSuccessfulOrderId,
+      quantity: 1,
+      periodEnd: new Date(
+        Math.min(Date.parse(line.expiryTime), PAID_UP.includes(purchase.subscriptionState) ? Infinity : Date.now()),
+      ),
+      accountId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
+      revoked: false,
+      finish: acknowledged ? undefined : () => api.post(`subscriptions/${product.id}/tokens/${token}:acknowledge`),
+    };
+  }
+
+  return async function verify(product, receipt) {
+    if (!PURCHASE_TOKEN.test(receipt)) throw new ReceiptRefusal("receipt_invalid");
+    return product.kind === "subscription" ? verifySubscription(product, receipt) : verifyPack(product, receipt);
+  };
+}

@@ -1,0 +1,28 @@
+import { wording } from "../rules/wording.js";
+
+/** A clip, or a set of clips, outside the clip rules. `message` is English; `code` and `params` give other languages. */
+export class ClipRefusal extends Error {
+  name = "ClipRefusal";
+
+  constructor({ code, params = {} }) {
+    super(wording("en").refusal({ code, params }));
+    this.code = code;
+    this.params = params;
+  }
+}
+
+/**
+ * The machine's fault and not the clip's, so the same job may succeed later.
+ * `code` is ffmpeg_missing, ffmpeg_hung, ffmpeg_died, ffmpeg_failed or disk_full.
+ */
+export class EngineFault extends Error {
+  name = "EngineFault";
+
+  constructor(code, message, log = "") {
+    super(message);
+    this.code = code;
+    this.log = log;
+  }
+}
+
+export const diskFull = () => new EngineFault("disk_full", "The disk is full. Free some space and try again.");

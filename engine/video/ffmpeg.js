@@ -1,0 +1,91 @@
+import { spawn } from "node:child_process";
+import { resolve } from "node:path";
+import { createInterface } from "node:readline";
+import { diskFull, EngineFault } from "../errors.js";
+
+const LOG_KEPT_CHARS = 4000;
+const running = new Set();
+process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
+
+/** How long ffmpeg may go without reporting a frame before it counts as hung. */
+const stallMs = () => Number(process.env.BOWLING_FFMPEG_STALL_SECONDS ?? 60) * 1000;
+
+/**
+ * The arguments that open a user's file. Only containers that hold their own pictures are allowed, so a playlist or a
+ * script cannot make ffmpeg open anything else, and "file:" keeps a name from being read as an option or a protocol.
+ */
+export function sourceInput(path) {
+  return ["-protocol_whitelist", "file", "-format_whitelist", "mov,matroska,avi,mpegts", "-i", `file:${resolve(path)}`];
+}
+
+function faultOf(program, { spawnError, hung, status, killedBy, log }) {
+  if (spawnError?.code === "ENOENT") {
+    return new EngineFault("ffmpeg_missing", `${program} was not found. Install ffmpeg 5.1 or later on the PATH.`);
+  }
+  if (spawnError) return new EngineFault("ffmpeg_died", `${program} could not be started: ${spawnError.message}`);
+  if (hung) return new EngineFault("ffmpeg_hung", `${program} made no progress for ${stallMs() / 1000} s.`, log);
+  // ffmpeg 5.1 exits with 0 when only its last write fails.
+  if (/No space left on device|quota exceeded|File too large/.test(log) || killedBy === "SIGXFSZ") return diskFull();
+  // ffmpeg catches SIGINT and SIGTERM, and exits with 255.
+  if (killedBy || status === 255) {
+    return new EngineFault("ffmpeg_died", `${program} was stopped by ${killedBy ?? "a signal"}.`, log);
+  }
+  if (status === 0) return null;
+  const cause = log.trim().split("\n").at(-1) || `exit status ${status}`;
+  return new EngineFault("ffmpeg_failed", `${program} failed: ${cause}`, log);
+}
+
+/**
+ * Runs ffmpeg or ffprobe to its end, and settles only once the process is gone.
+ *
+ * @param options.input a descriptor or a Buffer for standard input
+ * @param options.output a descriptor for standard output; without one, the output is collected and returned
+ * @param options.onReport called with each line that the program writes to descriptor 3; a line counts as progress
+ */
+export async function runProgram(program, args, { input = "ignore", output = "pipe", cwd, signal, onReport } = {}) {
+  signal?.throwIfAborted();
+  const fed = Buffer.isBuffer(input);
+  const child = spawn(program, ["-hide_banner", "-loglevel", "error", ...args.map(String)], {
+    cwd,
+    stdio: [fed ? "pipe" : input, output, "pipe", "pipe"],
+  });
+  const outcome = { log: "" };
+  const chunks = [];
+  const kill = () => child.kill("SIGKILL");
+  const watchdog = setTimeout(() => {
+    outcome.hung = true;
+    kill();
+  }, stallMs());
+  running.add(child);
+  signal?.addEventListener("abort", kill);
+  child.on("error", (error) => (outcome.spawnError = error));
+  // A child that stops reading early explains itself by its exit status.
+  if (fed) child.stdin.on("error", () => {}).end(input);
+  child.stdout?.on("data", (chunk) => chunks.push(chunk));
+  child.stderr.setEncoding("utf8").on("data", (text) => (outcome.log = (outcome.log + text).slice(-LOG_KEPT_CHARS)));
+  createInterface({ input: child.stdio[3] }).on("line", (line) => {
+    watchdog.refresh();
+    onReport?.(line);
+  });
+  // What a killed wrapper script started may hold the pipes open.
+  child.on("exit", () => child.killed && child.stdio.forEach((stream) => stream?.destroy()));
+
+  [outcome.status, outcome.killedBy] = await new Promise((done) => child.on("close", (...ending) => done(ending)));
+  clearTimeout(watchdog);
+  running.delete(child);
+  signal?.removeEventListener("abort", kill);
+  signal?.throwIfAborted();
+  const fault = faultOf(program, outcome);
+  if (fault) throw fault;
+  return Buffer.concat(chunks);
+}
+
+export const runFfmpeg = (args, options) => runProgram("ffmpeg", ["-nostdin", "-y", ...args], options);
+
+/** A filter that reports each frame that passes it, with its timestamp in microseconds; `frameReports` reads them. */
+export const REPORT_FRAMES = String.raw`settb=AVTB,metadata=add:key=seen:value=1,metadata=print:key=seen:direct=1:file='pipe\:3'`;
+
+export const frameReports = (onFrame) => (line) => {
+  const report = /^frame:\d+\s+pts:(\S+)/.exec(line);
+  if (report) onFrame(Number(report[1]) / 1000);
+};

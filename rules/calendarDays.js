@@ -1,0 +1,32 @@
+// A day is a "YYYY-MM-DD" string with no zone, so days compare as text and no clock change can move one.
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+
+/** The local date on which a session started, wherever the phone is now. */
+export const dayOf = (session) => session.startedAt.slice(0, 10);
+
+/** The "HH:mm" that the bowler's clock showed when a session started. */
+export const clockTimeOf = (session) => session.startedAt.slice(11, 16);
+
+/** The date of an instant in this device's zone. */
+export const localDay = (instant) => formatISO(instant, { representation: "date" });
+
+export const shiftDay = (day, count) => localDay(addDays(parseISO(day), count));
+
+export const mondayOf = (day) => localDay(startOfISOWeek(parseISO(day)));
+
+export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));
+
+export const daysFrom = (first, count) => Array.from({ length: count }, (_, index) => shiftDay(first, index));
+
+/** The sessions from one day to another, both included. */
+export const sessionsBetween = (sessions, first, last) =>
+  sessions.filter((session) => dayOf(session) >= first && dayOf(session) <= last);
+
+const DAY_MS = 86_400_000;
+
+/** Days since 1970. A streak walks years of days, where stepping an integer is far cheaper than stepping a date. */
+export const dayNumber = (day) => Date.parse(day) / DAY_MS;

@@ -1,0 +1,63 @@
+import { GROUP_COLOURS, MEASUREMENTS } from "../../rules/measurementList.js";
+import { MARGIN, STYLES, WIDTH } from "./sheet.js";
+
+const GUTTER = 10;
+const FRAME_WIDTH = (WIDTH - 2 * GUTTER) / 3;
+const TALLEST_FRAME = 200;
+
+/** `images` maps each key frame's URL to its JPEG. */
+export function drawKeyFrames(sheet, { clips }, images, words) {
+  const { doc } = sheet;
+  const shown = clips.filter(({ keyFrames }) => keyFrames.length > 0);
+  shown.forEach(({ view, keyFrames }, clipIndex) => {
+    const pictures = keyFrames.map(({ imageUrl }) => doc.openImage(images.get(imageUrl)));
+    const height = Math.min(
+      TALLEST_FRAME,
+      Math.max(...pictures.map((each) => (FRAME_WIDTH * each.height) / each.width)),
+    );
+    const room = height + 100;
+    if (clipIndex === 0) sheet.heading(words.t("report.keyFrames"), room);
+    sheet.need(room);
+    sheet.block([STYLES.strong, words.view(view)]);
+
+    const top = doc.y;
+    const left = (index) => index * (FRAME_WIDTH + GUTTER);
+    pictures.forEach((picture, index) => doc.image(picture, MARGIN + left(index), top, { fit: [FRAME_WIDTH, height] }));
+    doc.y = top + height + 4;
+    sheet.row(
+      keyFrames.map(({ eventType, note }, index) => ({
+        x: left(index),
+        width: FRAME_WIDTH,
+        lines: [
+          [STYLES.label, words.moment(eventType)],
+          [STYLES.note, note],
+        ],
+      })),
+    );
+  });
+}
+
+function valueLines({ status, value, uncertainty, unit, sourceView }, words) {
+  if (status !== "valid") return [[STYLES.label, words.t("report.unsupported")]];
+  return [
+    [STYLES.strong, words.value(value, unit)],
+    [STYLES.note, words.t("report.giveOrTake", { margin: words.value(uncertainty, unit) })],
+    [STYLES.note, words.view(sourceView)],
+  ];
+}
+
+export function drawMeasurements(sheet, { measurements }, words) {
+  sheet.heading(words.t("report.measurements"));
+  for (const row of measurements) {
+    const top = sheet.row(
+      [
+        { x: 10, width: 120, lines: [[STYLES.label, words.name(row.code)]] },
+        { x: 138, width: 120, lines: valueLines(row, words) },
+        { x: 262, width: WIDTH - 262, lines: [[STYLES.small, row.status === "valid" ? row.meaning : row.reason]] },
+      ],
+      { rule: true },
+    );
+    const { group } = MEASUREMENTS.find(({ code }) => code === row.code);
+    sheet.doc.circle(MARGIN + 3, top + 5, 2.5).fill(GROUP_COLOURS[group]);
+  }
+}

@@ -1,0 +1,24 @@
+/**
+ * Text as the coach's patterns and search expect it: lower case, one space between words, and without the differences
+ * that do not change a word (accents, nukta, the two nasal marks, digit script, Markdown, hyphens, invisible characters).
+ */
+export const plainText = (text) =>
+  text
+    .normalize("NFKD")
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|\u093c|\p{Cf}|[*`~'’]/gu, "")
+    .replace(/\u0901/g, "\u0902")
+    .replace(/[०-९]/g, (digit) => String(digit.codePointAt(0) - 0x966))
+    .replace(/[\s_\p{Pd}]+/gu, " ")
+    .trim();
+
+const LETTER = String.raw`[\p{L}\p{M}]`;
+
+/**
+ * A pattern for `plainText` that matches any of the given regular expressions as whole words; `*` stands for the rest
+ * of a word. It is needed because `\b` and `\w` know nothing of Devanagari.
+ */
+export const anyWord = (...patterns) =>
+  `(?<!${LETTER})(?:${patterns.join("|").replaceAll("*", `${LETTER}*`)})(?!${LETTER})`;
+
+export const matcher = (...patterns) => new RegExp(patterns.join("|"), "u");

@@ -1,0 +1,48 @@
+import { gapTopics, writeFindings } from "./findings.js";
+import { removeForbiddenDeep } from "./forbidden.js";
+import { adaptWeeks } from "./plan/adaptWeeks.js";
+import { buildPlan } from "./plan/buildPlan.js";
+import { coachWords } from "./say.js";
+import { actionScore, scoreCategories } from "./scorecard.js";
+
+/** The plan, and how to do every drill that it or a finding names. */
+function planAndDrills({ findings, startDate, weeks }, t) {
+  const plan = buildPlan({ gaps: gapTopics(findings), startDate, weeks }, t);
+  const ids = new Set([
+    ...findings.flatMap(({ drillIds }) => drillIds),
+    ...plan.sessions.flatMap(({ exercises }) => exercises.map(({ id }) => id)),
+  ]);
+  return { plan, drills: [...ids].map((id) => ({ id, name: t(`drills.${id}.name`), how: t(`drills.${id}.how`) })) };
+}
+
+/** What a full analysis adds to a pose analysis, written in `lang`; null when no measurement can be scored. */
+export function writeReport({ measurements, lang, startDate }) {
+  const categories = scoreCategories(measurements);
+  if (categories.length === 0) return null;
+  const words = coachWords(lang);
+  const { t } = words;
+  const findings = writeFindings(categories, words);
+  return removeForbiddenDeep({
+    reportLang: lang,
+    actionScore: actionScore(categories),
+    scorecard: categories.map(({ id, score, low, high, basis, checks }) => ({
+      category: id,
+      name: t(`categories.${id}.name`),
+      score,
+      low,
+      high,
+      basis,
+      codes: checks.map(({ band }) => band.code),
+    })),
+    scoreNote: t("report.scoreNote"),
+    findings,
+    ...planAndDrills({ findings, startDate }, t),
+    disclaimers: ["mayBeWrong", "medical", "notAssessed"].map((key) => t(`disclaimers.${key}`)),
+  });
+}
+
+/** The `plan` and `drills` of a report, fitted to the bowler's training log. */
+export function adaptReport({ reportLang, findings, plan: { startDate } }, { log, today }) {
+  const weeks = adaptWeeks({ startDate, log, today });
+  return removeForbiddenDeep(planAndDrills({ findings, startDate, weeks }, coachWords(reportLang).t));
+}

@@ -1,0 +1,46 @@
+export default {
+  week: "Week {{week}}",
+  day: "Day {{day}}",
+  slots: { morning: "Morning", evening: "Evening" },
+  dose: "{{sets}} × {{reps}}",
+  rest: "rest {{seconds}} s",
+  sessions: {
+    bowling: "Bowling",
+    ground: "Running and jumps",
+    legs: "Gym: legs",
+    wholeBody: "Gym: whole body",
+    core: "Core",
+    loosen: "Loosen up",
+    stretch: "Stretch",
+    walk: "Recovery walk",
+  },
+  reps: {
+    balls: "{{amount}} balls",
+    reps: "{{amount}} reps",
+    eachSide: "{{amount}} each side",
+    seconds: "{{amount}} s",
+    secondsEachSide: "{{amount}} s each side",
+    minutes: "{{amount}} min",
+  },
+  focus: {
+    0: "An easy week. Keep every movement smooth and let the body catch up.",
+    1: "Learn the drills slowly. Good positions matter more than effort.",
+    2: "Add a set, and carry the drills into more of your full run-up.",
+    3: "The hardest week. Hold the new positions close to match effort.",
+    last: "A lighter week. Freshen up, then film a delivery from the same spot and compare.",
+  },
+  changes: {
+    manyBalls: "Made easier: you logged more than 90 balls in the week before.",
+    hard: "Made easier: your sessions in the week before felt very hard.",
+    missed: "Held at the same level: you logged fewer than three sessions in the week before, besides mobility.",
+    easy: "One more set in the gym and on the ground: the week before felt easy. The bowling stays as planned.",
+  },
+  workload:
+    "Bowl on three days a week at most, with a day between them, once a day, and no more than 30 balls in a spell. A match or a team net takes the place of a bowling session here. Never make up a missed one.",
+  nutrition: [
+    "Food comes first. Each day, eat 5 to 7 g of carbohydrate for every kg you weigh: roti, rice, poha, idli, oats, potatoes and fruit.",
+    "Each day, eat 1.2 to 1.8 g of protein for every kg you weigh, spread over your meals: dal, rajma, chana, paneer, curd, milk and soya, or eggs, chicken and fish if you eat them.",
+    "Have a meal two to three hours before you bowl, and about 20 g of protein soon after training: 100 g of paneer, or a bowl of dal with a glass of milk, or three eggs.",
+    "Drink water before, during and after every session. In the heat, add nimbu pani with a pinch of salt, or buttermilk.",
+  ].join("\n"),
+};

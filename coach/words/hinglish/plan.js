@@ -1,0 +1,46 @@
+export default {
+  week: "Hafta {{week}}",
+  day: "Din {{day}}",
+  slots: { morning: "Subah", evening: "Shaam" },
+  dose: "{{sets}} × {{reps}}",
+  rest: "aaram {{seconds}} s",
+  sessions: {
+    bowling: "Bowling",
+    ground: "Running aur jumps",
+    legs: "Gym: legs",
+    wholeBody: "Gym: poori body",
+    core: "Core",
+    loosen: "Body kholo",
+    stretch: "Stretching",
+    walk: "Recovery walk",
+  },
+  reps: {
+    balls: "{{amount}} balls",
+    reps: "{{amount}} baar",
+    eachSide: "{{amount}} har side",
+    seconds: "{{amount}} s",
+    secondsEachSide: "{{amount}} s har side",
+    minutes: "{{amount}} min",
+  },
+  focus: {
+    0: "Aasaan hafta. Har movement aaram se karo aur body ko sambhalne do.",
+    1: "Drills dheere-dheere seekho. Zor se zyada sahi position zaroori hai.",
+    2: "Ek set badhao, aur drill mein seekhi baat poore run-up mein lao.",
+    3: "Sabse kada hafta. Lagbhag match jitne zor par bhi nayi position banaye rakho.",
+    last: "Halka hafta. Fresh ho jao, phir usi jagah se ek ball ka video bana kar compare karo.",
+  },
+  changes: {
+    manyBalls: "Halka kiya gaya: isse pehle wale hafte mein aapne 90 se zyada balls log kin.",
+    hard: "Halka kiya gaya: isse pehle wale hafte ke sessions aapko bahut hard lage.",
+    missed: "Level wahi rakha gaya: isse pehle wale hafte mein mobility ke alawa teen se kam sessions log hue.",
+    easy: "Gym aur ground mein ek set badhaya gaya: isse pehle wala hafta aasaan laga. Bowling plan jitni hi rahegi.",
+  },
+  workload:
+    "Hafte mein zyada se zyada teen din bowling karo, beech mein ek din chhod kar, din mein ek baar, aur ek spell mein 30 se zyada balls nahi. Match ya team ka net yahan ke bowling session ki jagah gina jayega. Chhoote session ki bharpai mat karo.",
+  nutrition: [
+    "Sabse pehle ghar ka khana. Roz apne har kg weight par 5 se 7 g carbohydrate lo: roti, chawal, poha, idli, oats, aloo aur phal.",
+    "Roz har kg weight par 1.2 se 1.8 g protein lo, din bhar mein baant kar: dal, rajma, chana, paneer, dahi, doodh aur soya, ya khate ho to anda, chicken aur machhli.",
+    "Bowling se do-teen ghante pehle khana khao, aur training ke baad jaldi hi kareeb 20 g protein lo: 100 g paneer, ya ek katori dal aur ek glass doodh, ya teen ande.",
+    "Har session se pehle, beech mein aur baad mein paani piyo. Garmi mein chutki bhar namak wala nimbu paani ya chhaachh bhi lo.",
+  ].join("\n"),
+};

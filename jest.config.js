@@ -1,0 +1,14 @@
+module.exports = {
+  preset: "jest-expo",
+  roots: ["<rootDir>/test/app", "<rootDir>/src", "<rootDir>/rules"],
+  testMatch: ["<rootDir>/test/app/**/*.test.js"],
+  resolver: "react-native-reanimated/jest/resolver",
+  setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/app/support/nativeModules.js"],
+  moduleNameMapper: { "\\.css$": "<rootDir>/test/app/support/noStyles.js" },
+  transformIgnorePatterns: [
+    "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry|nativewind|standard-navigation))",
+    "/node_modules/react-native-reanimated/plugin/",
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,98 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useContext, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useOnline } from "../api/queryClient";
+import { classes } from "../utils/classes";
+import AppText from "./AppText";
+import Backdrop from "./Backdrop";
+import IconButton from "./IconButton";
+import Pill from "./Pill";
+
+const COLUMN = "w-full max-w-[720px] self-center px-4";
+
+function Header({ title, subtitle, right, inTab }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [hasBack] = useState(() => !inTab && navigation.canGoBack());
+  return (
+    <View className={classes(COLUMN, "flex-row items-center gap-3 pb-2 pt-3")}>
+      {hasBack && <IconButton icon="chevron-back" label={t("common.back")} onPress={navigation.goBack} />}
+      <View className="flex-1">
+        <AppText role="heading" variant={hasBack ? "heading" : "figure"} numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="caption" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {right}
+    </View>
+  );
+}
+
+/**
+ * The frame of every screen: backdrop, safe areas, title, back button, offline mark, and a scrolling column that stays
+ * clear of the keyboard. `header` and `footer` stay put. Set `scroll={false}` when the content is a list of its own.
+ */
+export default function Screen({
+  title,
+  subtitle,
+  right,
+  header,
+  footer,
+  scroll = true,
+  onRefresh,
+  scrollRef,
+  className,
+  children,
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const focused = useIsFocused();
+  const online = useOnline();
+  const [refreshing, setRefreshing] = useState(false);
+
+  const refresh = () => {
+    setRefreshing(true);
+    Promise.resolve(onRefresh()).finally(() => setRefreshing(false));
+  };
+
+  return (
+    <View aria-hidden={!focused} className="flex-1">
+      <Backdrop />
+      <KeyboardAvoidingView behavior="padding" className="flex-1">
+        <View className="flex-1" style={{ paddingTop: insets.top, paddingBottom: inTab ? 0 : insets.bottom }}>
+          {title ? <Header {...{ title, subtitle, right, inTab }} /> : null}
+          {!online && (
+            <Pill
+              tone="warning"
+              icon="cloud-offline"
+              label={t("common.offline")}
+              className="my-1 shrink-0 self-center"
+            />
+          )}
+          {header && <View className={classes(COLUMN, "pb-2")}>{header}</View>}
+          {scroll ? (
+            <ScrollView
+              ref={scrollRef}
+              keyboardShouldPersistTaps="handled"
+              contentContainerClassName="grow"
+              refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
+            >
+              <View className={classes(COLUMN, "grow gap-4 pb-6 pt-2", className)}>{children}</View>
+            </ScrollView>
+          ) : (
+            <View className={classes(COLUMN, "flex-1", className)}>{children}</View>
+          )}
+          {footer && <View className={classes(COLUMN, "gap-2 pb-3 pt-2")}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}

@@ -1,0 +1,16 @@
+import { BlurView } from "expo-blur";
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from "react-native";
+import { classes } from "../utils/classes";
+
+/** A modal over the blurred screen. A press outside its content closes it. */
+export default function Scrim({ onClose, className, children }) {
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
+      <BlurView intensity={45} tint="dark" style={StyleSheet.absoluteFill} />
+      <KeyboardAvoidingView behavior="padding" className={classes("flex-1 items-center", className)}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+        {children}
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useTranslation } from "react-i18next";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Icon from "../components/Icon";
+import { colours, shadows, typeScale } from "../theme";
+import { lightTap } from "../utils/haptics";
+import { TABS } from "./screens";
+
+const Tabs = createBottomTabNavigator();
+
+export default function TabNavigator() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: lightTap }}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: colours.action.ink,
+        tabBarInactiveTintColor: colours.hint.ink,
+        tabBarLabelStyle: { fontSize: typeScale.sm, lineHeight: 18, fontWeight: "600" },
+        tabBarStyle: { height: 60 + insets.bottom, borderTopWidth: 0, boxShadow: shadows.card },
+      }}
+    >
+      {TABS.map(({ name, component, label, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: t(label),
+            tabBarAccessibilityLabel: t(label),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon name={focused ? icon : `${icon}-outline`} size={24} colour={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,4 @@
+import { useFreshBalances } from "../state/useFreshBalances";
+
+/** Hooks that run for as long as someone is signed in, whichever screen is open. */
+export const BACKGROUND_WORK = [useFreshBalances];

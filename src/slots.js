@@ -1,0 +1,19 @@
+// Where other subjects add to Home, New Analysis and Analysis Detail. Each list holds components, shown in order.
+
+/** Above the latest analysis on Home. */
+export const HOME_TOP = [];
+
+/** Below the latest analysis on Home. */
+export const HOME_CARDS = [];
+
+/** Above the submit button on New Analysis. */
+export const NEW_ANALYSIS_NOTES = [];
+
+/** The tabs that need a full analysis, and what the locked ones show. Each is given `{ analysis }`. */
+export const DETAIL_TABS = {};
+
+/** Below the open tab of Analysis Detail. Each is given `{ analysis }`. */
+export const DETAIL_ACTIONS = [];
+
+/** Whose analyses are listed and made: `{ workspaceId, subjectUserId }`, each optional. */
+export const useAnalysisScope = () => ({});

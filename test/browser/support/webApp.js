@@ -1,0 +1,94 @@
+import assert from "node:assert/strict";
+import { existsSync } from "node:fs";
+import { delimiter, join, resolve } from "node:path";
+import { after, afterEach, before } from "node:test";
+import { chromium } from "playwright-core";
+import { startTestServer } from "../../support/testServer.js";
+
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
+export const TABLET = { width: 820, height: 1180 };
+
+const WEB_DIR = resolve(process.env.WEB_DIR ?? join(import.meta.dirname, "../../../dist"));
+const PATIENCE_MS = 90_000;
+const QUIET = ["--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync"];
+
+function findChromium() {
+  const onPath = ["chromium", "chromium-browser", "google-chrome"].flatMap((name) =>
+    process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
+  );
+  const path = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
+  assert.ok(path, "Install Chromium, or set CHROMIUM_PATH");
+  return path;
+}
+
+/** What is on show: screens further down the stack, and other tabs, are still in the page. */
+export const seeText = (page, text, options) =>
+  page.getByText(text, options).filter({ visible: true }).last().waitFor();
+
+export const press = (page, name, role = "button") => page.getByRole(role, { name, exact: true }).last().click();
+
+export const openTab = (page, name) => page.getByRole("tablist").last().getByLabel(name, { exact: true }).click();
+
+/**
+ * Starts one server and one Chromium for a test file, and closes them after it. `options` are startTestServer's.
+ * A test fails if a page throws.
+ */
+export function webAppForTests(options = {}) {
+  let browser;
+  const contexts = [];
+  const pageErrors = [];
+
+  const app = {
+    server: null,
+
+    /** A phone of its own, on the Sign-in screen. `contextOptions` are Playwright's. */
+    async openSignedOut({ viewport = PHONE, ...contextOptions } = {}) {
+      const context = await browser.newContext({ viewport, hasTouch: true, locale: "en-IN", ...contextOptions });
+      contexts.push(context);
+      context.setDefaultTimeout(PATIENCE_MS);
+      const page = await context.newPage();
+      page.on("pageerror", (error) => pageErrors.push(error.stack));
+      await page.goto(app.server.url);
+      return page;
+    },
+
+    /** A phone on Home, signed in as `bowler` or as a new user, with the first-launch questions answered. */
+    async open({ bowler: given, name = "Test Bowler", lang = "en", ...contextOptions } = {}) {
+      const bowler = given ?? (await app.server.signIn());
+      if (!(await bowler.me()).profileComplete) {
+        await bowler.patch("/me", { displayName: name, bowlingArm: "right", appLang: lang, reportLang: "en" });
+      }
+      const account = { state: { user: await bowler.me(), appLang: lang, expiredEmail: null }, version: 1 };
+      const localStorage = [
+        { name: "signInToken", value: bowler.token },
+        { name: "account", value: JSON.stringify(account) },
+      ];
+      const storageState = { cookies: [], origins: [{ origin: app.server.url, localStorage }] };
+      const page = await app.openSignedOut({ storageState, ...contextOptions });
+      await page.getByRole("tablist").last().waitFor();
+      return { page, bowler };
+    },
+  };
+
+  before(async () => {
+    assert.ok(existsSync(join(WEB_DIR, "index.html")), `No web build in ${WEB_DIR}. Run: npx expo export -p web`);
+    app.server = await startTestServer({ ...options, env: { WEB_DIR, ...options.env } });
+    browser = await chromium.launch({
+      executablePath: findChromium(),
+      args: [...QUIET, ...(options.browserArgs ?? [])],
+    });
+  });
+
+  afterEach(async () => {
+    await Promise.all(contexts.splice(0).map((context) => context.close()));
+    assert.deepEqual(pageErrors.splice(0), []);
+  });
+
+  after(async () => {
+    await browser?.close();
+    await app.server?.close();
+  });
+
+  return app;
+}

@@ -1,13 +1,17 @@
 // Where other subjects add to Home, New Analysis and Analysis Detail. Each list holds components, shown in order.
 
+import AudienceNote from "./components/academy/AudienceNote";
+import Invitations from "./components/academy/Invitations";
+import WorkspaceSwitcher from "./components/academy/WorkspaceSwitcher";
+
 /** Above the latest analysis on Home. */
-export const HOME_TOP = [];
+export const HOME_TOP = [WorkspaceSwitcher, Invitations];
 
 /** Below the latest analysis on Home. */
 export const HOME_CARDS = [];
 
 /** Above the submit button on New Analysis. */
-export const NEW_ANALYSIS_NOTES = [];
+export const NEW_ANALYSIS_NOTES = [AudienceNote];
 
 /** The tabs that need a full analysis, and what the locked ones show. Each is given `{ analysis }`. */
 export const DETAIL_TABS = {};
@@ -16,4 +20,4 @@ export const DETAIL_TABS = {};
 export const DETAIL_ACTIONS = [];
 
 /** Whose analyses are listed and made: `{ workspaceId, subjectUserId }`, each optional. */
-export const useAnalysisScope = () => ({});
+export { useAnalysisScope } from "./state/workspaces";

@@ -1,5 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { api } from "./client";
 
+export const serverConfigQuery = { queryKey: ["config"], queryFn: () => api("/config") };
+
 /** What this server offers: `{ local, providers }`. Undefined until it has answered. */
-export const useServerConfig = () => useQuery({ queryKey: ["config"], queryFn: () => api("/config") }).data;
+export const useServerConfig = () => useQuery(serverConfigQuery).data;

@@ -2,4 +2,7 @@
 export const STRINGS = {
   common: [require("./en/common.json"), require("./hi/common.json"), require("./hinglish/common.json")],
   account: [require("./en/account.json"), require("./hi/account.json"), require("./hinglish/account.json")],
+  store: [require("./en/store.json"), require("./hi/store.json"), require("./hinglish/store.json")],
+  settings: [require("./en/settings.json"), require("./hi/settings.json"), require("./hinglish/settings.json")],
+  academy: [require("./en/academy.json"), require("./hi/academy.json"), require("./hinglish/academy.json")],
 };

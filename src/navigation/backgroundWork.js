@@ -1,4 +1,5 @@
 import { useFreshBalances } from "../state/useFreshBalances";
+import { useReceiptResending } from "../state/receipts";
 
 /** Hooks that run for as long as someone is signed in, whichever screen is open. */
-export const BACKGROUND_WORK = [useFreshBalances];
+export const BACKGROUND_WORK = [useFreshBalances, useReceiptResending];

@@ -1,0 +1,72 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { billing } from "../../billing";
+import { errorText } from "../../i18n/errorText";
+import { setUser, useUser } from "../../state/account";
+import { api } from "../../api/client";
+import { showToast } from "../../state/prompts";
+import { submitPurchases } from "../../state/receipts";
+import Button from "../Button";
+import QueryState from "../QueryState";
+import PackList from "./PackList";
+import ProOffer from "./ProOffer";
+
+async function submit(purchases) {
+  const { paid, refusals } = await submitPurchases(purchases);
+  if (refusals.length > 0) throw refusals[0];
+  return paid;
+}
+
+/** What can be bought, and Restore. Results are toasts, since any of these buttons may be far down the screen. */
+export default function Offers() {
+  const { t } = useTranslation();
+  const user = useUser();
+  const products = useQuery({ queryKey: ["products"], queryFn: () => billing.listProducts(), persister: undefined });
+  const onError = (error) => showToast(errorText(error));
+
+  const buy = useMutation({
+    onError,
+    async mutationFn(productId) {
+      const purchase = await billing.purchase(productId, user.id);
+      if (purchase) showToast(t((await submit([purchase])) ? "store.added" : "store.waiting"));
+    },
+  });
+  const restore = useMutation({
+    onError,
+    async mutationFn() {
+      const purchases = await billing.restore();
+      const paid = await submit(purchases);
+      setUser(await api("/me"));
+      showToast(t(paid < purchases.length ? "store.waiting" : paid ? "store.restored" : "store.nothingToRestore"));
+    },
+  });
+
+  const occupied = buy.isPending || restore.isPending;
+  const buyButton = (id) => ({
+    busy: buy.isPending && buy.variables === id,
+    disabled: occupied,
+    onPress: () => buy.mutate(id),
+  });
+
+  return (
+    <QueryState query={products}>
+      {(onSale) => {
+        const pro = onSale.find(({ kind }) => kind === "subscription");
+        return (
+          <>
+            <PackList packs={onSale.filter(({ kind }) => kind === "pack")} buyButton={buyButton} />
+            {pro && <ProOffer price={pro.price} buy={!user.entitlement.proActive && buyButton(pro.id)} />}
+            <Button
+              variant="plain"
+              icon="refresh"
+              label={t("store.restore")}
+              busy={restore.isPending}
+              disabled={occupied}
+              onPress={restore.mutate}
+            />
+          </>
+        );
+      }}
+    </QueryState>
+  );
+}

@@ -1,0 +1,60 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+import { api } from "../api/client";
+import { queryClient } from "../api/queryClient";
+import { useUser } from "./account";
+import { createAccountStore } from "./accountStorage";
+
+// Null is the Personal workspace, and everyone in an academy.
+const useChoice = createAccountStore("workspace", () => ({ academyId: null, bowlerId: null }), { version: 1 });
+
+export const chooseWorkspace = (academyId) => void useChoice.setState({ academyId, bowlerId: null });
+export const chooseBowler = (bowlerId) => void useChoice.setState({ bowlerId });
+
+const withoutPersonal = ({ workspaces, invitations }) => ({
+  academies: workspaces.filter(({ type }) => type === "academy"),
+  invitations,
+});
+
+/** A query whose data is `{ academies, invitations }`. */
+export const useWorkspaces = () =>
+  useQuery({ queryKey: ["workspaces"], queryFn: () => api("/workspaces"), select: withoutPersonal });
+
+export const activeMembers = (academy) => academy.members.filter(({ status }) => status === "active");
+export const memberName = ({ displayName, invitedEmail }) => displayName ?? invitedEmail;
+
+/**
+ * The academy and the bowler that are chosen, each undefined for none. A choice that no longer holds (the user was
+ * removed, or the member left) counts as none. `known` is false while a chosen academy has yet to be loaded.
+ */
+export function useChosenWorkspace() {
+  const user = useUser();
+  const { academyId, bowlerId } = useChoice();
+  const { data } = useWorkspaces();
+  const academy = data?.academies.find(({ id }) => id === academyId);
+  const bowlers = academy?.role === "owner" ? [{ ...user, userId: user.id }, ...activeMembers(academy)] : [];
+  const bowler = bowlers.find(({ userId }) => userId === bowlerId);
+  return { academy, bowler, bowlers, known: Boolean(data) || !academyId };
+}
+
+/** Whose analyses are listed and made. */
+export function useAnalysisScope() {
+  const { personalWorkspaceId } = useUser();
+  const { academyId, bowlerId } = useChoice();
+  const { academy, bowler, known } = useChosenWorkspace();
+  if (!known) return { workspaceId: academyId, subjectUserId: bowlerId ?? undefined };
+  return { workspaceId: academy?.id ?? personalWorkspaceId, subjectUserId: bowler?.userId };
+}
+
+/** A call under /workspaces: `mutate({ path, method?, body? })`. It is pending until the workspaces are fresh again. */
+export const useWorkspaceChange = (options) =>
+  useMutation({
+    ...options,
+    async mutationFn({ path = "", method = "POST", body }) {
+      try {
+        return await api(`/workspaces${path}`, { method, body });
+      } finally {
+        queryClient.invalidateQueries({ queryKey: ["analyses"] });
+        await queryClient.invalidateQueries({ queryKey: ["workspaces"] });
+      }
+    },
+  });

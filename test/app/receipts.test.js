@@ -1,0 +1,103 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { billing } from "../../src/billing";
+import { signIn, signOut, useAccount } from "../../src/state/account";
+import { deleteAccount } from "../../src/state/deleteAccount";
+import { resendReceipts, submitPurchases, useReceiptResending, useReceipts } from "../../src/state/receipts";
+
+const PURCHASE = { store: "apple", productId: "credits_5", receipt: "signed" };
+const answer = (status, body) => ({ status, ok: status < 400, text: async () => JSON.stringify(body) });
+const refusal = (status, code) => answer(status, { error: { code } });
+const enter = (id) => signIn({ token: `token of ${id}`, user: { id, email: `${id}@example.com`, credits: 0 } });
+const waiting = () => useReceipts.getState().waiting;
+const purchasesSent = () => fetch.mock.calls.filter(([url]) => url.endsWith("/purchases"));
+
+beforeEach(async () => {
+  global.fetch = jest.fn(async () => answer(200, { id: "asha", credits: 5 }));
+  billing.finish = jest.fn();
+  await AsyncStorage.clear();
+  await enter("asha");
+});
+
+test.each([
+  ["no connection", () => Promise.reject(new TypeError("Network request failed"))],
+  ["a store that is down", async () => refusal(503, "store_unreachable")],
+  ["a proxy's 404", async () => ({ status: 404, ok: false, text: async () => "<html>" })],
+  ["a server that does not know the product", async () => refusal(400, "invalid_request")],
+])("a receipt outlasts %s", async (_, failure) => {
+  fetch.mockImplementationOnce(failure);
+  expect(await submitPurchases([PURCHASE])).toEqual({ paid: 0, refusals: [] });
+  expect(waiting()).toEqual([PURCHASE]);
+  expect(billing.finish).not.toHaveBeenCalled();
+
+  await resendReceipts();
+  expect([waiting(), useAccount.getState().user.credits]).toEqual([[], 5]);
+  expect(billing.finish.mock.calls).toEqual([[PURCHASE]]);
+});
+
+test("a refused receipt is reported and let go, and another account's stays open at the store", async () => {
+  const theirs = { ...PURCHASE, receipt: "theirs" };
+  fetch.mockResolvedValueOnce(refusal(400, "receipt_revoked")).mockResolvedValueOnce(refusal(409, "receipt_used"));
+  const { refusals } = await submitPurchases([PURCHASE, theirs]);
+  expect(refusals.map(({ code }) => code)).toEqual(["receipt_revoked", "receipt_used"]);
+  expect(waiting()).toEqual([]);
+  expect(billing.finish.mock.calls).toEqual([[PURCHASE]]);
+});
+
+test("a pending payment does not hold up the next receipt", async () => {
+  fetch.mockResolvedValueOnce(refusal(503, "purchase_pending"));
+  expect((await submitPurchases([PURCHASE, { ...PURCHASE, receipt: "later" }])).paid).toBe(1);
+  expect(waiting()).toEqual([PURCHASE]);
+});
+
+test("a receipt waits through a 401 for its own account, and is never sent as another", async () => {
+  fetch.mockResolvedValueOnce(refusal(401, "unauthorized"));
+  await submitPurchases([PURCHASE]);
+  await waitFor(() => expect(useReceipts.persist.hasHydrated()).toBe(true));
+  await enter("bala");
+  await resendReceipts();
+  expect(purchasesSent()).toHaveLength(1);
+
+  await signOut();
+  await enter("asha");
+  await resendReceipts();
+  expect(purchasesSent().map(([, { headers }]) => headers.Authorization)).toEqual(
+    Array(2).fill("Bearer token of asha"),
+  );
+});
+
+test("a waiting receipt is sent again unasked, ever more slowly", async () => {
+  fetch.mockResolvedValue(refusal(503, "store_unreachable"));
+  await submitPurchases([PURCHASE]);
+  jest.useFakeTimers();
+  const { unmount } = await renderHook(useReceiptResending);
+  await act(() => jest.advanceTimersByTimeAsync(36_000));
+  expect(purchasesSent()).toHaveLength(5); // The first try, then at 0, 5, 15 and 35 s.
+
+  fetch.mockResolvedValue(answer(200, { id: "asha", credits: 5 }));
+  await act(() => jest.advanceTimersByTimeAsync(40_000));
+  await waitFor(() => expect(waiting()).toEqual([]));
+  await unmount();
+  jest.useRealTimers();
+});
+
+describe("deleting the account", () => {
+  const stored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+
+  test.each([
+    ["the server confirms it", answer(204)],
+    ["the sign-in has already ended", refusal(401, "unauthorized")],
+  ])("clears the phone when %s", async (_, response) => {
+    await billing.purchase("pro_monthly");
+    expect(await stored()).toContain("account:asha:");
+    fetch.mockResolvedValueOnce(response);
+    await deleteAccount();
+    expect(await stored()).not.toContain("asha");
+  });
+
+  test("changes nothing when the server fails", async () => {
+    fetch.mockResolvedValueOnce(refusal(503, "unavailable"));
+    await expect(deleteAccount()).rejects.toMatchObject({ code: "unavailable" });
+    expect(useAccount.getState().phase).toBe("signedIn");
+  });
+});

@@ -1,0 +1,2 @@
+export const ARMS = ["right", "left"];
+export const NAME_MAX_LENGTH = 80;

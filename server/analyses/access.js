@@ -1,0 +1,68 @@
+import { ApiError, notFound } from "../http/errors.js";
+
+/** Who sees an analysis: its bowler, and the owner of the workspace that it is in. */
+export function visibleAnalyses(db, userId) {
+  const owned = db.selectFrom("workspaces").select("workspaces.id").where("ownerId", "=", userId);
+  return db
+    .selectFrom("analyses")
+    .innerJoin("users as subject", "subject.id", "analyses.subjectUserId")
+    .select("subject.displayName as subjectName")
+    .where((eb) =>
+      eb.or([
+        eb("analyses.subjectUserId", "=", userId),
+        // As an array, so that each side of the "or" can use its index.
+        eb("analyses.workspaceId", "=", eb.fn.any(eb.fn("array", [owned]))),
+      ]),
+    );
+}
+
+/** Of those who see an analysis, its bowler and whoever submitted it may change it. */
+export const canChange = (analysis, userId) => [analysis.subjectUserId, analysis.submitterId].includes(userId);
+
+/** The analysis's row with `subjectName`, or a 404. `lock` holds the row until the transaction ends. */
+export async function findAnalysis(db, userId, id, { lock = false } = {}) {
+  const analysis = await visibleAnalyses(db, userId)
+    .selectAll("analyses")
+    .where("analyses.id", "=", id)
+    .$if(lock, (query) => query.forUpdate("analyses"))
+    .executeTakeFirst();
+  if (!analysis) throw notFound("analysis");
+  return analysis;
+}
+
+/** Locks an analysis that the user may change. */
+export async function lockOwnAnalysis(trx, userId, id) {
+  const analysis = await findAnalysis(trx, userId, id, { lock: true });
+  if (canChange(analysis, userId)) return analysis;
+  throw new ApiError(403, "forbidden", "Only the bowler, or whoever submitted this analysis, can change it.");
+}
+
+/** Locks the analysis of a clip that the user may change, and returns `{ analysis, clip }`. */
+export async function lockOwnClip(trx, userId, clipId) {
+  const clips = trx.selectFrom("clips").selectAll().where("id", "=", clipId);
+  const found = await clips.executeTakeFirst();
+  const analysis = await lockOwnAnalysis(trx, userId, found?.analysisId ?? null);
+  // Read again, now that nobody else can be changing it.
+  return { analysis, clip: await clips.executeTakeFirstOrThrow() };
+}
+
+/** Where a new analysis goes and whose it is: `{ workspaceId, subjectUserId }`. */
+export async function placeAnalysis(trx, user, { workspaceId, subjectUserId }) {
+  const place = { workspaceId: workspaceId ?? user.personalWorkspaceId, subjectUserId: subjectUserId ?? user.id };
+  // Held, so that nobody is removed from an academy while an analysis is being made for them in it.
+  const members = await trx
+    .selectFrom("memberships")
+    .select(["userId", "role"])
+    .where("workspaceId", "=", place.workspaceId)
+    .where("userId", "in", [user.id, place.subjectUserId])
+    .where("status", "=", "active")
+    .forKeyShare()
+    .execute();
+  const roleOf = (userId) => members.find((member) => member.userId === userId)?.role;
+  if (!roleOf(user.id)) throw notFound("workspace");
+  if (place.subjectUserId !== user.id && roleOf(user.id) !== "owner") {
+    throw new ApiError(403, "forbidden", "Only an academy's owner can run an analysis for someone else.");
+  }
+  if (!roleOf(place.subjectUserId)) throw notFound("member in this workspace");
+  return place;
+}

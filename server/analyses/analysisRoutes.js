@@ -1,0 +1,103 @@
+import { z } from "zod";
+import { checkClip, checkViews } from "../../rules/clipLimits.js";
+import { VIEWS } from "../../rules/measurementList.js";
+import { TIERS } from "../../rules/payment.js";
+import { ApiError, refused } from "../http/errors.js";
+import { id, idParams } from "../http/fields.js";
+import { limitRate } from "../http/rateLimit.js";
+import { lockOwnAnalysis, visibleAnalyses } from "./access.js";
+import { createAnalysis, deleteAnalysis, failAnalysis, retryAnalysis } from "./lifecycle.js";
+import { mediaLinks } from "./mediaLinks.js";
+import { showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
+
+const CREATE = {
+  summary: "Make an analysis and reserve what pays for it",
+  headers: z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() }),
+  body: z.object({
+    tier: z.enum(TIERS),
+    clips: z.array(z.object({ view: z.enum(VIEWS), sizeBytes: z.int().min(0), captureFps: z.number().nullish() })),
+    workspaceId: id.nullish(),
+    subjectUserId: id.nullish(),
+  }),
+};
+
+const LIST = {
+  summary: "The analyses that the user may see, newest first",
+  querystring: z.object({
+    workspaceId: id.optional(),
+    subjectUserId: id.optional(),
+    limit: z.coerce.number().int().min(1).max(500).default(200),
+    before: z.coerce.number().int().optional(),
+  }),
+};
+
+/** The clip rules that can be judged before any bytes arrive. The worker judges the files themselves. */
+function requireClipRules(clips) {
+  const views = clips.map(({ view }) => view);
+  const refusal =
+    checkViews(views, { sideRequired: true }) ??
+    clips.map(({ sizeBytes, captureFps }) => checkClip({ sizeBytes, statedFps: captureFps }).refusal).find(Boolean);
+  if (refusal) throw refused(refusal);
+}
+
+export async function analysisRoutes(app, services) {
+  const { db } = services;
+  const one = (summary) => ({ schema: { summary, params: idParams } });
+  // A failure costs the user nothing, so without this one account could keep the workers busy for ever.
+  const limitRuns = ({ userId }) =>
+    limitRate(services, { name: "analyses", key: userId, max: 500, perSeconds: 86_400 });
+
+  /** Makes a change to an analysis that is not done, and answers with the analysis. */
+  async function changeUnlessDone(request, change) {
+    await db.transaction().execute(async (trx) => {
+      const analysis = await lockOwnAnalysis(trx, request.userId, request.params.id);
+      if (analysis.status === "done") throw new ApiError(409, "already_done", "This analysis is already done.");
+      await change(trx, analysis);
+    });
+    return showAnalysis(services, request, request.params.id);
+  }
+
+  app.post("/analyses", { schema: CREATE }, async (request, reply) => {
+    requireClipRules(request.body.clips);
+    await limitRuns(request);
+    const order = { ...request.body, idempotencyKey: request.headers["idempotency-key"] };
+    const analysisId = await db.transaction().execute((trx) => createAnalysis(trx, request.userId, order));
+    return reply.code(201).send(await showAnalysis(services, request, analysisId));
+  });
+
+  app.get("/analyses", { schema: LIST }, async (request) => {
+    const { workspaceId, subjectUserId, before, limit } = request.query;
+    const rows = await visibleAnalyses(db, request.userId)
+      .select([...SUMMARY_COLUMNS, "serial"])
+      .$if(workspaceId !== undefined, (query) => query.where("workspaceId", "=", workspaceId))
+      .$if(subjectUserId !== undefined, (query) => query.where("subjectUserId", "=", subjectUserId))
+      .$if(before !== undefined, (query) => query.where("serial", "<", before))
+      .orderBy("serial", "desc")
+      .limit(limit + 1)
+      .execute();
+    const links = mediaLinks(services, request);
+    return {
+      analyses: rows.slice(0, limit).map((row) => summaryOf(row, request.userId, links)),
+      next: rows.length > limit ? String(rows[limit - 1].serial) : null,
+    };
+  });
+
+  app.get("/analyses/:id", one("An analysis"), (request) => showAnalysis(services, request, request.params.id));
+
+  app.post("/analyses/:id/cancel", one("Stop an analysis and refund it"), (request) =>
+    changeUnlessDone(request, (trx, analysis) => failAnalysis(trx, services, analysis, { code: "cancelled" })),
+  );
+
+  app.post("/analyses/:id/retry", one("Pay for a failed analysis again and rerun it"), async (request) => {
+    await limitRuns(request);
+    return changeUnlessDone(request, (trx, analysis) => retryAnalysis(trx, services, analysis, request.userId));
+  });
+
+  app.delete("/analyses/:id", one("Delete an analysis and its files"), async (request, reply) => {
+    await db.transaction().execute(async (trx) => {
+      await lockOwnAnalysis(trx, request.userId, request.params.id);
+      await deleteAnalysis(trx, services, request.params.id);
+    });
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,23 @@
+import { z } from "zod";
+import { NAME_MAX_LENGTH } from "../../rules/profile.js";
+
+export const id = z.guid().toLowerCase();
+
+export const idParams = z.object({ id });
+
+/** One address is one account, whatever its case or the spaces around it. */
+export const email = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .regex(z.regexes.html5Email, "This is not an email address")
+  .regex(/@.+\./, "This is not an email address");
+
+/** A person's or an academy's name, on one line. */
+export const name = z
+  .string()
+  .overwrite((text) => text.toWellFormed().replace(/[\s\p{Cc}]+/gu, " "))
+  .trim()
+  .min(1, "A name cannot be empty")
+  .max(NAME_MAX_LENGTH, `A name has at most ${NAME_MAX_LENGTH} characters`);

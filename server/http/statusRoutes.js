@@ -1,0 +1,22 @@
+import { sql } from "kysely";
+import { providerClientIds } from "../accounts/idTokens.js";
+
+// Small enough to arrive within the app's time-out on a weak connection.
+const SUGGESTED_CHUNK_BYTES = 1024 * 1024;
+
+export async function statusRoutes(app, { db, storage, settings }) {
+  const open = (summary) => ({ config: { public: true }, schema: { summary } });
+
+  app.get("/health", { ...open("200 when the database and the media store answer"), logLevel: "warn" }, async () => {
+    await Promise.all([sql`select 1`.execute(db), storage.check()]);
+    return { status: "ok" };
+  });
+
+  app.get("/config", open("What the app needs to know before sign-in"), async () => ({
+    local: settings.local,
+    providers: providerClientIds(settings),
+    chunkBytes: SUGGESTED_CHUNK_BYTES,
+  }));
+
+  app.get("/openapi.json", open("This description"), async () => app.swagger());
+}

@@ -1,0 +1,18 @@
+import { sweepJob } from "./sweepJob.js";
+import { tidyFilesJob } from "../analyses/files.js";
+import { sampleJob } from "../sample/sampleJob.js";
+import { analyseJob } from "../tracking/analyseJob.js";
+import { correctJob } from "../tracking/correctJob.js";
+
+/**
+ * Each is `{ name, run(data, services, { id, signal }), cron?, giveUp?(data, services, { id }), queue? }`. A job that throws
+ * or whose worker dies runs again, so it must be safe to repeat. `queue` overrides pg-boss's queue options.
+ */
+export const JOBS = [
+  analyseJob,
+  correctJob,
+  sampleJob,
+  tidyFilesJob,
+  sweepJob,
+  // More jobs go above this line.
+];

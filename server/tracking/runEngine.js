@@ -1,0 +1,65 @@
+import { fork } from "node:child_process";
+import { fileURLToPath } from "node:url";
+
+const ENGINE_PROCESS = fileURLToPath(new URL("./engineProcess.js", import.meta.url));
+const STDERR_KEPT = 2000;
+
+/** The engine threw, or its process died. The same task may work another time. */
+export class EngineCrash extends Error {
+  name = "EngineCrash";
+}
+
+function killGroup({ pid }) {
+  try {
+    process.kill(-pid, "SIGKILL");
+  } catch {
+    // It has gone already, or never started.
+  }
+}
+
+/**
+ * Calls one of the engine's functions in a child process, under the time limit, with its temporary files in `folder`.
+ * However it ends, no process of the engine's is left.
+ *
+ * @returns `{ result }` or `{ failure: { code, params, clipIndex } }`
+ */
+export async function runEngine({ engineUrl, settings }, { task, input, folder, signal, onProgress = () => {} }) {
+  signal.throwIfAborted();
+  const child = fork(ENGINE_PROCESS, [engineUrl, folder], {
+    detached: true,
+    execArgv: [],
+    env: { ...process.env, TMPDIR: folder },
+    stdio: ["ignore", "ignore", "pipe", "ipc"],
+  });
+  let stderr = "";
+  child.stderr.on("data", (text) => (stderr = (stderr + text).slice(-STDERR_KEPT)));
+  const ended = new Promise((resolve) => {
+    child.once("exit", (status, killedBy) => resolve(killedBy ?? `status ${status}`));
+    child.on("error", (error) => resolve(error.message));
+  });
+
+  let timer, onAbort;
+  try {
+    return await new Promise((resolve, reject) => {
+      const limitMs = settings.CLIP_TIME_LIMIT_SECONDS * 1000 * input.clips.length;
+      timer = setTimeout(resolve, limitMs, { failure: { code: "timed_out" } });
+      onAbort = () => reject(signal.reason);
+      signal.addEventListener("abort", onAbort);
+      ended.then((how) => reject(new EngineCrash(`The engine's process ended with ${how}. ${stderr}`)));
+      child.on("message", ({ progress, result, refusal, fault }) => {
+        if (fault) reject(new EngineCrash(fault));
+        else if (refusal) resolve({ failure: refusal });
+        else if (result?.status === "failed")
+          resolve({ failure: { code: result.failCode, params: result.failParams } });
+        else if (result) resolve({ result });
+        else onProgress(progress);
+      });
+      child.send({ task, input });
+    });
+  } finally {
+    clearTimeout(timer);
+    signal.removeEventListener("abort", onAbort);
+    killGroup(child);
+    await ended;
+  }
+}

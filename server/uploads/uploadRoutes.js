@@ -1,0 +1,112 @@
+import { Readable } from "node:stream";
+import { z } from "zod";
+import { lockOwnClip } from "../analyses/access.js";
+import { changeAnalysis, queueIfUploaded } from "../analyses/lifecycle.js";
+import { ApiError, invalid } from "../http/errors.js";
+import { idParams } from "../http/fields.js";
+import { newChunkKey } from "./chunks.js";
+
+const CONTENT_RANGE = /^bytes (\d{1,15})-(\d{1,15})\/(\d{1,15})$/;
+const RANGE_FORM = "must look like bytes first-last/total";
+const MAX_CHUNKS = 20_000;
+
+const UPLOAD = {
+  summary: "Send a chunk of a clip. The last clip's last byte queues the analysis",
+  consumes: ["application/octet-stream"],
+  params: idParams,
+  headers: z.looseObject({ "content-range": z.string(RANGE_FORM).regex(CONTENT_RANGE, RANGE_FORM) }),
+};
+
+const wrongLength = (size) => invalid("content-range", `names ${size} bytes, and the body has another number`);
+
+function readRange(headers) {
+  const [first, last, total] = CONTENT_RANGE.exec(headers["content-range"]).slice(1).map(Number);
+  if (first > last || last >= total) throw invalid("content-range", "must lie within the file");
+  const size = last - first + 1;
+  if (Number(headers["content-length"] ?? size) !== size) throw wrongLength(size);
+  return { first, last, total, size };
+}
+
+/** Whether the chunk holds bytes that the clip lacks. Throws if it cannot be taken. */
+function isNew({ analysis, clip }, { first, last, total }) {
+  const { sizeBytes, receivedBytes } = clip;
+  if (total !== sizeBytes) throw invalid("content-range", `this clip was declared as ${sizeBytes} bytes`);
+  if (analysis.status === "failed") {
+    throw new ApiError(409, "upload_closed", "This analysis has stopped. Retry it to go on.");
+  }
+  if (first > receivedBytes) {
+    throw new ApiError(409, "upload_gap", `Resume from byte ${receivedBytes}.`, { receivedBytes });
+  }
+  return last >= receivedBytes;
+}
+
+/** The body, failing unless it has exactly `size` bytes. The connection stays open, so that an error can be sent. */
+async function* exactly(size, body) {
+  let seen = 0;
+  try {
+    for await (const piece of body.iterator({ destroyOnReturn: false })) {
+      seen += piece.length;
+      if (seen > size) break;
+      yield piece;
+    }
+  } catch (error) {
+    // A phone that loses its signal is no fault of the store's.
+    if (error !== body.errored) throw error;
+  }
+  if (seen !== size) throw wrongLength(size);
+}
+
+export async function uploadRoutes(app, services) {
+  const { db, storage } = services;
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("application/octet-stream", (request, body, done) => done(null));
+
+  async function addChunk(trx, { analysis, clip }, range, key) {
+    const { count } = await trx
+      .selectFrom("clipChunks")
+      .select((eb) => eb.fn.countAll().as("count"))
+      .where("clipId", "=", clip.id)
+      .executeTakeFirstOrThrow();
+    if (count >= MAX_CHUNKS && range.last + 1 < range.total) {
+      throw invalid("content-range", `a clip has at most ${MAX_CHUNKS} chunks, so send the rest as one`);
+    }
+    await trx
+      .insertInto("clipChunks")
+      .values({ clipId: clip.id, firstByte: range.first, lastByte: range.last, key })
+      .execute();
+    await trx
+      .updateTable("clips")
+      .set({ receivedBytes: range.last + 1 })
+      .where("id", "=", clip.id)
+      .execute();
+    await changeAnalysis(trx, analysis.id, {});
+    if (range.last + 1 === range.total) await queueIfUploaded(trx, services, analysis);
+  }
+
+  app.put("/clips/:id/upload", { schema: UPLOAD }, async (request) => {
+    const range = readRange(request.headers);
+    const withClip = (act) =>
+      db.transaction().execute(async (trx) => act(await lockOwnClip(trx, request.userId, request.params.id), trx));
+
+    const before = await withClip((found) => found);
+    if (!isNew(before, range)) return { receivedBytes: before.clip.receivedBytes };
+
+    // Nothing is locked while the bytes arrive, so the chunk is judged again once they have.
+    const key = newChunkKey(before.clip);
+    const body = Readable.from(exactly(range.size, request.raw), { objectMode: false });
+    body.once("close", () => request.raw.resume());
+    await storage.write(key, body, range.size).finally(() => body.destroy());
+
+    const after = await withClip(async (found, trx) => {
+      if (!isNew(found, range)) return { receivedBytes: found.clip.receivedBytes, repeated: true };
+      await addChunk(trx, found, range, key);
+      return { receivedBytes: range.last + 1 };
+    }).catch(async (error) => {
+      // After any other error the commit may have gone through, and the chunk must stay.
+      if (error instanceof ApiError) await storage.remove(key);
+      throw error;
+    });
+    if (after.repeated) await storage.remove(key);
+    return { receivedBytes: after.receivedBytes };
+  });
+}

@@ -1,0 +1,61 @@
+import { freshEmail } from "../support/apiClient.js";
+import { standInClip } from "../support/standInEngine.js";
+
+// One case for every route, which routeWalk.test.js tries without a token, as a stranger, and with bad input.
+//
+// A case is given a fresh `owner`, who has credits, makes whatever the call needs as that user, and returns the call as
+// `{ path, body, headers }`. `path` may be left out when it has no parameters.
+
+/** The call names something of the owner's. A stranger gets a 404, and the owner succeeds. */
+const owned = (make) => ({ kind: "owned", make });
+/** The call is about the caller alone. A stranger succeeds, without reading or changing anything of the owner's. */
+const personal = (make = () => ({})) => ({ kind: "personal", make });
+/** The call needs no token. */
+const open = (make = () => ({})) => ({ kind: "open", make });
+
+const CLIP = standInClip();
+const ORDER = { tier: "pose", clips: [{ view: "side", sizeBytes: CLIP.length, captureFps: 240 }] };
+
+const done = (owner, tier = "pose") => owner.analyse({ tier });
+const uploading = async (owner) => (await owner.order(CLIP)).body;
+const failed = async (owner) => (await owner.post(`/analyses/${(await uploading(owner)).id}/cancel`)).body;
+
+export const ROUTE_CASES = {
+  "GET /health": open(),
+  "GET /config": open(),
+  "GET /openapi.json": open(),
+  "GET /sample.mp4": open(),
+  "GET /analyses/sample": open(),
+  "POST /auth/email-code": open(() => ({ body: { email: freshEmail() } })),
+  "POST /auth/verify": open(() => ({ body: { email: freshEmail(), code: "000000" } })),
+  "POST /auth/social": open(() => ({ body: { provider: "google", idToken: "a.b.c", nonce: "n" } })),
+  // media.test.js shows that these two answer only to a link that the server signed.
+  "GET /media/{*}": open(async (owner) => ({ path: (await done(owner)).clips[0].overlayUrl })),
+  "GET /clips/{id}/source": open(async (owner) => ({ path: (await done(owner)).clips[0].sourceUrl })),
+
+  "POST /auth/sign-out": personal(),
+  "GET /me": personal(),
+  "PATCH /me": personal(({ id }) => ({ body: { id, displayName: "Asha", bowlingArm: "left", appLang: "hi" } })),
+  "GET /analyses": personal(async (owner) => {
+    const { workspaceId } = await done(owner);
+    return { path: `/analyses?workspaceId=${workspaceId}&subjectUserId=${owner.id}&limit=5` };
+  }),
+  "POST /analyses": owned(async (owner) => ({
+    body: { ...ORDER, workspaceId: (await owner.me()).personalWorkspaceId, subjectUserId: owner.id },
+  })),
+  "GET /analyses/{id}": owned(async (owner) => ({ path: `/analyses/${(await done(owner)).id}` })),
+  "DELETE /analyses/{id}": owned(async (owner) => ({ path: `/analyses/${(await uploading(owner)).id}` })),
+  "POST /analyses/{id}/cancel": owned(async (owner) => ({ path: `/analyses/${(await uploading(owner)).id}/cancel` })),
+  "POST /analyses/{id}/retry": owned(async (owner) => ({ path: `/analyses/${(await failed(owner)).id}/retry` })),
+  "PUT /clips/{id}/upload": owned(async (owner) => ({
+    path: `/clips/${(await uploading(owner)).clips[0].id}/upload`,
+    body: CLIP,
+    headers: { "content-range": `bytes 0-${CLIP.length - 1}/${CLIP.length}` },
+  })),
+  "PUT /clips/{id}/events/{type}": owned(async (owner) => ({
+    path: `/clips/${(await done(owner)).clips[0].id}/events/ffc`,
+    body: { frameIndex: 150 },
+  })),
+
+  // More cases go above this line.
+};

@@ -1,13 +1,14 @@
 import { wording } from "../rules/wording.js";
 
-/** A clip, or a set of clips, outside the clip rules. `message` is English; `code` and `params` give other languages. */
+/** A clip, a set of clips or a correction outside the rules. `message` is English; `code` and `params` give other languages. */
 export class ClipRefusal extends Error {
   name = "ClipRefusal";
 
-  constructor({ code, params = {} }) {
+  constructor({ code, params = {} }, clipIndex = null) {
     super(wording("en").refusal({ code, params }));
     this.code = code;
     this.params = params;
+    this.clipIndex = clipIndex;
   }
 }
 
@@ -23,6 +24,11 @@ export class EngineFault extends Error {
     this.code = code;
     this.log = log;
   }
+}
+
+/** For `.catch`: a write that found the disk full becomes the same fault as ffmpeg's. */
+export function rethrowPlainly(error) {
+  throw ["ENOSPC", "EDQUOT", "EFBIG"].includes(error.code) ? diskFull() : error;
 }
 
 export const diskFull = () => new EngineFault("disk_full", "The disk is full. Free some space and try again.");

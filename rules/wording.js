@@ -38,6 +38,7 @@ export function wording(lang = "en") {
     problem: ({ code, params }) => reason(code, params),
     notice: ({ code, params }) => t(`notice.${code}`, params),
     refusal: ({ code, params }) => t(`refusal.${code}`, params),
+    command: (key, params) => t(`command.${key}`, params),
   };
 }
 
@@ -56,11 +57,9 @@ export function inLanguage(analysis, lang) {
     reason: measurement.reasonCode ? words.reason(measurement.reasonCode, measurement.reasonParams) : null,
   });
   const { failCode, failParams } = analysis;
-  // The server fails analyses for reasons of its own too, and words those itself.
-  const failureIsOurs = failCode && i18n.exists([`reason.${failCode}`, `refusal.${failCode}`]);
   return {
     ...analysis,
-    ...(failureIsOurs && { failReason: words.reason(failCode, failParams) }),
+    ...(failCode && { failReason: words.reason(failCode, failParams) }),
     clips: (analysis.clips ?? []).map(clip),
     measurements: (analysis.measurements ?? []).map(row),
   };

@@ -4,6 +4,7 @@ import { createInterface } from "node:readline";
 import { diskFull, EngineFault } from "../errors.js";
 
 const LOG_KEPT_CHARS = 4000;
+const INSTALL_ADVICE = "Put ffmpeg 5.1 or later, built with libx264 and libass, on the PATH.";
 const running = new Set();
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
 
@@ -18,9 +19,14 @@ export function sourceInput(path) {
   return ["-protocol_whitelist", "file", "-format_whitelist", "mov,matroska,avi,mpegts", "-i", `file:${resolve(path)}`];
 }
 
+/** The arguments that read raw yuv420p frames of this size from standard input. */
+export function rawInput({ width, height }, fps = 1) {
+  return ["-f", "rawvideo", "-pix_fmt", "yuv420p", "-s", `${width}x${height}`, "-framerate", fps, "-i", "pipe:0"];
+}
+
 function faultOf(program, { spawnError, hung, status, killedBy, log }) {
   if (spawnError?.code === "ENOENT") {
-    return new EngineFault("ffmpeg_missing", `${program} was not found. Install ffmpeg 5.1 or later on the PATH.`);
+    return new EngineFault("ffmpeg_missing", `${program} was not found. ${INSTALL_ADVICE}`);
   }
   if (spawnError) return new EngineFault("ffmpeg_died", `${program} could not be started: ${spawnError.message}`);
   if (hung) return new EngineFault("ffmpeg_hung", `${program} made no progress for ${stallMs() / 1000} s.`, log);
@@ -31,6 +37,10 @@ function faultOf(program, { spawnError, hung, status, killedBy, log }) {
     return new EngineFault("ffmpeg_died", `${program} was stopped by ${killedBy ?? "a signal"}.`, log);
   }
   if (status === 0) return null;
+  const lacking = /(No such filter|Unrecognized option|Unknown encoder):? '[^']*'/.exec(log);
+  if (lacking) {
+    return new EngineFault("ffmpeg_missing", `This ${program} will not do (${lacking[0]}). ${INSTALL_ADVICE}`, log);
+  }
   const cause = log.trim().split("\n").at(-1) || `exit status ${status}`;
   return new EngineFault("ffmpeg_failed", `${program} failed: ${cause}`, log);
 }
@@ -40,14 +50,17 @@ function faultOf(program, { spawnError, hung, status, killedBy, log }) {
  *
  * @param options.input a descriptor or a Buffer for standard input
  * @param options.output a descriptor for standard output; without one, the output is collected and returned
+ * @param options.attach descriptors that the program gets as 4 and up
+ * @param options.damageOk keep what the program made of a damaged file before it gave up
  * @param options.onReport called with each line that the program writes to descriptor 3; a line counts as progress
  */
-export async function runProgram(program, args, { input = "ignore", output = "pipe", cwd, signal, onReport } = {}) {
+export async function runProgram(program, args, options = {}) {
+  const { input = "ignore", output = "pipe", attach = [], cwd, signal, onReport, damageOk = false } = options;
   signal?.throwIfAborted();
   const fed = Buffer.isBuffer(input);
   const child = spawn(program, ["-hide_banner", "-loglevel", "error", ...args.map(String)], {
     cwd,
-    stdio: [fed ? "pipe" : input, output, "pipe", "pipe"],
+    stdio: [fed ? "pipe" : input, output, "pipe", "pipe", ...attach],
   });
   const outcome = { log: "" };
   const chunks = [];
@@ -76,7 +89,7 @@ export async function runProgram(program, args, { input = "ignore", output = "pi
   signal?.removeEventListener("abort", kill);
   signal?.throwIfAborted();
   const fault = faultOf(program, outcome);
-  if (fault) throw fault;
+  if (fault && !(damageOk && fault.code === "ffmpeg_failed")) throw fault;
   return Buffer.concat(chunks);
 }
 

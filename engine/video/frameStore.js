@@ -1,16 +1,14 @@
-import { randomUUID } from "node:crypto";
-import { closeSync, fstatSync, ftruncateSync, openSync, unlinkSync } from "node:fs";
-import { availableParallelism, tmpdir } from "node:os";
-import { join } from "node:path";
+import { fstatSync } from "node:fs";
+import { availableParallelism } from "node:os";
 import { CLIP_LIMITS } from "../../rules/clipLimits.js";
 import { ClipRefusal } from "../errors.js";
 import { frameReports, REPORT_FRAMES, runFfmpeg, sourceInput } from "./ffmpeg.js";
 import { fitPixels, pictureFilters } from "./pictureFilters.js";
+import { openScratchFile } from "./scratchFile.js";
 
 const MAX_FRAME_PIXELS = 1280 * 720;
 const MAX_STORE_BYTES = 3e9;
 const BYTES_PER_PIXEL = 1.5;
-const UNFIT_BUILD = /No such filter|Unrecognized option/;
 // Each decoding thread holds pictures of its own, which at 4K is what fills the memory.
 const DECODE_THREADS = Math.min(4, availableParallelism());
 
@@ -18,30 +16,19 @@ const DECODE_THREADS = Math.min(4, availableParallelism());
 export function decodeArguments(clip, beforeInput = []) {
   // A stream can change size after its header. The margin is for the decoder's own padding.
   const guard = ["-max_pixels", Math.round(CLIP_LIMITS.maxPixels * 1.1)];
-  const input = ["-noautorotate", "-threads", DECODE_THREADS, ...guard, ...beforeInput, ...sourceInput(clip.path)];
+  const input = [
+    "-copyts",
+    "-noautorotate",
+    "-threads",
+    DECODE_THREADS,
+    ...guard,
+    ...beforeInput,
+    ...sourceInput(clip.path),
+  ];
   return [...input, "-map", "0:V:0", "-fps_mode", "passthrough"];
 }
 
-/**
- * An empty scratch file with no name, which the system removes however this process ends. It is opened apart from
- * decoding because a child process can only inherit `fd` when it starts. `streamFd` has a read position of its own.
- */
-export function openFrameFile(directory = tmpdir()) {
-  const path = join(directory, `bowling-${randomUUID()}.yuv`);
-  const fd = openSync(path, "wx+", 0o600);
-  const streamFd = openSync(path, "r");
-  unlinkSync(path);
-  let open = true;
-  function close() {
-    if (!open) return;
-    open = false;
-    // Gives the space back now, even while children still hold the file.
-    ftruncateSync(fd);
-    closeSync(fd);
-    closeSync(streamFd);
-  }
-  return { fd, streamFd, close };
-}
+export const openFrameFile = openScratchFile;
 
 /** Real times from 0 that always rise: a frame with no timestamp, or one out of order, follows the frame before. */
 function realTimes(playedMs, clip) {
@@ -56,9 +43,10 @@ function realTimes(playedMs, clip) {
 
 /**
  * Decodes a clip once into a scratch file of raw yuv420p frames, so memory does not grow with its length.
+ * `file` can be opened beforehand, since a child process inherits a descriptor only when it starts.
  * Frame n starts at byte n * frameBytes of `fd`. `timesMs` are real times from 0, and `playedMs` the file's own.
  */
-export async function decodeFrames(clip, { file = openFrameFile(), signal, onProgress } = {}) {
+export async function decodeFrames(clip, { file = openScratchFile(), signal, onProgress } = {}) {
   const size = fitPixels(clip, Math.min(MAX_FRAME_PIXELS, MAX_STORE_BYTES / BYTES_PER_PIXEL / clip.frameCount));
   const frameBytes = size.width * size.height * BYTES_PER_PIXEL;
 
@@ -70,12 +58,13 @@ export async function decodeFrames(clip, { file = openFrameFile(), signal, onPro
   const filters = [...pictureFilters(clip, size, "bilinear"), REPORT_FRAMES].join(",");
   const output = ["-filter_threads", 1, "-vf", filters, "-frames:v", clip.frameCount, "-threads", 1, "-f", "rawvideo"];
   try {
-    await runFfmpeg([...decodeArguments(clip), ...output, "pipe:1"], { output: file.fd, signal, onReport }).catch(
-      (error) => {
-        // What decoded before the damage is still worth measuring.
-        if (error.code !== "ffmpeg_failed" || UNFIT_BUILD.test(error.log)) throw error;
-      },
-    );
+    // What decodes before any damage is still worth measuring.
+    await runFfmpeg([...decodeArguments(clip), ...output, "pipe:1"], {
+      output: file.fd,
+      signal,
+      onReport,
+      damageOk: true,
+    });
     const frameCount = Math.min(playedMs.length, Math.floor(fstatSync(file.fd).size / frameBytes));
     if (frameCount < 2) throw new ClipRefusal({ code: "damaged_file" });
     playedMs.length = frameCount;

@@ -205,6 +205,10 @@ export default {
     camera_motion_unclear: "The camera moves too much to measure along the ground. Keep the phone still.",
     nothing_to_score:
       "Some things were measured, but none that can be scored. Film side-on, with the whole body in the picture.",
+    cancelled: "You cancelled this analysis. Nothing was charged.",
+    upload_abandoned: "The upload did not finish. Check your connection and retry.",
+    timed_out: "The analysis took too long and was stopped. Trim the clip to one delivery and try again.",
+    server_fault: "Something went wrong on our side. Retry, and if it happens again, film a new clip.",
   },
 
   notice: {
@@ -235,5 +239,18 @@ export default {
     no_clips: "Add at least one clip.",
     too_many_clips: "One delivery takes at most two side-on clips, one front-on and one back-on.",
     side_required: "Add a side-on clip. Most measurements come from it.",
+    frame_out_of_range: "That frame is not in this clip.",
+    moments_out_of_order: "Back-foot contact, front-foot contact and release must come in that order.",
+    nothing_to_correct: "No delivery was measured in this clip, so it has no moments to move.",
+  },
+
+  command: {
+    decoding: "Reading the clip",
+    tracking: "Tracking the bowler",
+    drawing: "Drawing the overlay",
+    at: "frame {{frameIndex}}, at {{time}}",
+    unsupported: "Unsupported",
+    score: "Action score: {{actionScore}} / 100",
+    saved: "Saved in {{out}}",
   },
 };

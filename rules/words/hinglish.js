@@ -206,6 +206,11 @@ export default {
     camera_motion_unclear: "Camera itna hilta hai ki zameen par doori nahi naapi ja sakti. Phone sthir rakho.",
     nothing_to_score:
       "Kuch cheezein naapi gayin, par unmein se kisi par score nahi banta. Side se video banao, jismein poori body dikhe.",
+    cancelled: "Aapne yeh analysis cancel kar diya. Kuch charge nahi hua.",
+    upload_abandoned: "Upload poora nahi hua. Apna connection check karo aur phir try karo.",
+    timed_out:
+      "Analysis mein bahut time laga, isliye use rok diya gaya. Clip ko ek delivery tak trim karo aur phir try karo.",
+    server_fault: "Hamari taraf se kuch gadbad hui. Phir try karo, aur dobara aisa ho to nayi clip banao.",
   },
 
   notice: {
@@ -241,5 +246,18 @@ export default {
     no_clips: "Kam se kam ek clip jodo.",
     too_many_clips: "Ek delivery ke liye zyada se zyada do clip side se, ek saamne se aur ek peeche se le sakte ho.",
     side_required: "Side se bani clip jodo. Zyadatar measurements usi se aate hain.",
+    frame_out_of_range: "Woh frame is clip mein nahi hai.",
+    moments_out_of_order: "Pehle back foot landing, phir front foot landing aur phir release aana chahiye.",
+    nothing_to_correct: "Is clip mein koi delivery nahi naapi gayi, isliye ismein badalne ke liye koi moment nahi hai.",
+  },
+
+  command: {
+    decoding: "Clip padhi ja rahi hai",
+    tracking: "Bowler track ho raha hai",
+    drawing: "Overlay ban raha hai",
+    at: "frame {{frameIndex}}, {{time}} par",
+    unsupported: "Naapa nahi ja saka",
+    score: "Action score: {{actionScore}} / 100",
+    saved: "Results yahan hain: {{out}}",
   },
 };

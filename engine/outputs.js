@@ -1,0 +1,55 @@
+import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
+import { join } from "node:path";
+import { MOMENTS } from "../rules/measurementList.js";
+import { hasOverlay } from "./describeAnalysis.js";
+import { rethrowPlainly } from "./errors.js";
+import { renderKeyFrames } from "./render/keyFrames.js";
+import { renderOverlay } from "./render/overlay.js";
+
+const DRAWN_FILES = ["overlay.mp4", ...MOMENTS.map((type) => `${type}.jpg`)];
+
+/** Draws one clip's overlay and key frames into `folder`. If either fails, the other is stopped and waited for. */
+export async function drawClip(scene, folder, { signal, onProgress }) {
+  if (!hasOverlay(scene.track)) return;
+  const failed = new AbortController();
+  const stop = signal ? AbortSignal.any([signal, failed.signal]) : failed.signal;
+  const jobs = [
+    renderKeyFrames(scene, folder, { signal: stop }),
+    renderOverlay(scene, join(folder, "overlay.mp4"), { signal: stop, onProgress }),
+  ];
+  await Promise.all(jobs.map((job) => job.catch((error) => failed.abort(error))));
+  stop.throwIfAborted();
+}
+
+async function moveInto(outDir, staging) {
+  for (const folder of await readdir(staging)) {
+    const [from, to] = [join(staging, folder), join(outDir, folder)];
+    await mkdir(to, { recursive: true });
+    const names = await readdir(from);
+    for (const name of names) await rename(join(from, name), join(to, name));
+    // An earlier run's picture of a moment that this run did not see must not pass for this run's.
+    for (const name of DRAWN_FILES) if (!names.includes(name)) await rm(join(to, name), { force: true });
+  }
+}
+
+/**
+ * Runs `work(openFolder)`, whose files reach `outDir` only if all of it succeeds. So a run that fails or is stopped
+ * leaves no half-written file, and an earlier result stays whole.
+ */
+export async function withOutputs(outDir, work) {
+  let staging;
+  try {
+    await mkdir(outDir, { recursive: true });
+    staging = await mkdtemp(join(outDir, ".unfinished-"));
+    const result = await work(async (folder) => {
+      await mkdir(join(staging, folder));
+      return join(staging, folder);
+    });
+    await moveInto(outDir, staging);
+    return result;
+  } catch (error) {
+    rethrowPlainly(error);
+  } finally {
+    if (staging) await rm(staging, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,95 @@
+import { writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { MOMENTS } from "../../rules/measurementList.js";
+import { clamp } from "../maths/numbers.js";
+import { rawInput } from "../video/ffmpeg.js";
+import { sharpFrames, storedFrame } from "../video/stillFrames.js";
+import { keyFrameShapes } from "./keyFrameShapes.js";
+import { DRAW_SCRIPT, runWithScript, subtitleScript } from "./subtitles.js";
+
+export const KEY_FRAME = { width: 864, height: 1080 };
+const SHAPE = KEY_FRAME.width / KEY_FRAME.height;
+// Room for the head, the hand and the labels beyond the outermost landmarks.
+const MARGIN = 1.32;
+
+function boundsOf(points, frame) {
+  if (!points) return { x: frame.width / 2, y: frame.height / 2, width: frame.width, height: frame.height };
+  const span = (axis, limit) => {
+    const values = points.map((point) => clamp(point[axis], 0, limit));
+    const [low, high] = [Math.min(...values), Math.max(...values)];
+    return [(low + high) / 2, high - low];
+  };
+  const [[x, width], [y, height]] = [span(0, frame.width), span(1, frame.height)];
+  return { x, y, width, height };
+}
+
+/** One crop for each pose, in source pixels, all of one size so that the key frames can be compared. */
+export function cropsAround(poses, frame) {
+  const bounds = poses.map((points) => boundsOf(points, frame));
+  const needed = Math.max(32, ...bounds.map(({ width, height }) => Math.max(height, width / SHAPE)));
+  // The margin gives way before the crop leaves the picture; the bowler never does.
+  const height = Math.max(needed * 1.08, Math.min(needed * MARGIN, frame.height, frame.width / SHAPE));
+  const width = height * SHAPE;
+  const start = (centre, length, limit) =>
+    length > limit ? (limit - length) / 2 : clamp(centre - length / 2, 0, limit - length);
+  return bounds.map(({ x, y }) => ({
+    x: start(x, width, frame.width),
+    y: start(y - height * 0.03, height, frame.height),
+    width,
+    height,
+  }));
+}
+
+async function drawKeyFrame(scene, { type, points, crop, still }, signal) {
+  const { track } = scene;
+  const [scaleX, scaleY] = [still.width / track.width, still.height / track.height];
+  // Whole, even pixels of the still, since its colour has half the resolution.
+  const even = (value) => 2 * Math.round(value / 2);
+  const [x, width] = [crop.x, crop.width].map((value) => even(value * scaleX));
+  const [y, height] = [crop.y, crop.height].map((value) => even(value * scaleY));
+  const placed = points?.map(([pointX, pointY, confidence]) => [
+    ((pointX * scaleX - x) * KEY_FRAME.width) / width,
+    ((pointY * scaleY - y) * KEY_FRAME.height) / height,
+    confidence,
+  ]);
+
+  const [left, top] = [Math.max(0, -x), Math.max(0, -y)];
+  const filters = [
+    `pad=${Math.max(still.width + left, x + left + width)}:${Math.max(still.height + top, y + top + height)}:${left}:${top}:0x1c1c1e`,
+    `crop=${width}:${height}:${x + left}:${y + top}`,
+    `scale=${KEY_FRAME.width}:${KEY_FRAME.height}:in_color_matrix=bt709:in_range=tv:flags=lanczos+accurate_rnd+full_chroma_int`,
+    "format=rgb24",
+    "setsar=1",
+    DRAW_SCRIPT,
+    "scale=out_color_matrix=bt601:out_range=pc",
+    "format=yuvj420p",
+  ];
+  const shapes = keyFrameShapes(scene, type, placed, KEY_FRAME);
+  const script = subtitleScript([{ first: 0, last: 0, shapes }], KEY_FRAME);
+  const args = [...rawInput(still), "-vf", filters.join(","), "-q:v", 2, "-f", "mjpeg", "pipe:1"];
+  return runWithScript(script, args, { input: still.pixels, signal });
+}
+
+/**
+ * Writes `bfc.jpg`, `ffc.jpg` and `release.jpg` into `folder`, for the moments that were seen.
+ *
+ * @param scene `{ clip, store, track, reading, view, words }`
+ */
+export async function renderKeyFrames(scene, folder, { signal } = {}) {
+  const { clip, store, track, reading } = scene;
+  const types = MOMENTS.filter((type) => reading.moments[type] !== undefined);
+  if (types.length === 0) return;
+  const frames = types.map((type) => reading.moments[type]);
+  const poses = frames.map((frame) => track.frames[frame] ?? undefined);
+  const crops = cropsAround(poses, track);
+
+  const shrunk = store.height / clip.height;
+  const worthDecoding = shrunk < 0.8 && crops[0].height * shrunk < KEY_FRAME.height;
+  const stills = worthDecoding
+    ? await sharpFrames(clip, store, frames, { signal })
+    : frames.map((frame) => storedFrame(store, frame));
+  for (const [i, type] of types.entries()) {
+    const jpeg = await drawKeyFrame(scene, { type, points: poses[i], crop: crops[i], still: stills[i] }, signal);
+    await writeFile(join(folder, `${type}.jpg`), jpeg);
+  }
+}

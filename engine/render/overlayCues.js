@@ -1,0 +1,83 @@
+// What the overlay shows on each frame.
+import { MOMENTS } from "../../rules/measurementList.js";
+import { median } from "../maths/numbers.js";
+import { trunkLength } from "../pose/landmarks.js";
+import { groupColour, MOMENT_COLOUR } from "./colours.js";
+import { angleShapes, armAngle, kneeAngle, penFor, skeletonLines, skeletonShapes, trunkAngle } from "./figure.js";
+import { keepInside, legendShapes, overlaps, pillShapes, pillSize } from "./labels.js";
+
+const MOMENT_SHOWN_SECONDS = 0.5;
+const STEADYING_FRAMES = 8;
+
+// A pill keeps one place beside the body, [forward, down] in trunk lengths from its anchor, so that the eye can rest on it.
+function readoutsOf({ joints, direction }, view) {
+  const trunk = { series: "trunk", group: "trunk", angle: trunkAngle, offset: [-0.55, 0.15] };
+  if (view !== "side") return [{ ...trunk, code: "trunk_sideways_release", offset: [-0.8, 0] }];
+  const arm = (points, value) => {
+    const angle = armAngle(points, joints.arm, direction, value);
+    return { ...angle, anchor: angle.corner };
+  };
+  const knee = (points) => kneeAngle(points, joints.frontLeg);
+  return [
+    { series: "arm", group: "arm", code: "arm_angle_release", angle: arm, offset: [-0.55, -0.35] },
+    { ...trunk, code: "trunk_forward_release" },
+    { series: "frontKnee", group: "knee", code: "front_knee_release", angle: knee, offset: [0.35, 0] },
+  ];
+}
+
+function pillsBeside(readouts, { trunk }, { direction, picture, size }) {
+  const boxes = [];
+  return readouts.flatMap(({ text, anchor, group, offset: [forward, down] }) => {
+    // Sized for the widest reading, so that it does not twitch as the digits change.
+    const { width, height } = pillSize("188°", size);
+    const across = forward * direction * trunk;
+    const wanted = { x: anchor[0] + across - (across < 0 ? width : 0), y: anchor[1] + down * trunk - height / 2 };
+    const box = keepInside({ ...wanted, width, height }, picture, size / 4);
+    for (const above of boxes) if (overlaps(box, above, size / 5)) box.y = above.y + height + size / 5;
+    boxes.push(box);
+    return pillShapes(text, box, groupColour(group), size);
+  });
+}
+
+function momentCues({ moments }, { size, fps, words }) {
+  const seen = MOMENTS.filter((type) => moments[type] !== undefined);
+  return seen.map((type, i) => {
+    const first = moments[type];
+    const last = Math.min(first + Math.round(MOMENT_SHOWN_SECONDS * fps), moments[seen[i + 1]] ?? Infinity) - 1;
+    const text = words.moment(type);
+    const box = pillSize(text, size * 1.15);
+    const place = { ...box, x: size * 0.68, y: size * 2.8 };
+    return { first, last, shapes: pillShapes(text, place, MOMENT_COLOUR, size * 1.15) };
+  });
+}
+
+/** Subtitle cues for a whole overlay, whose size is `picture` and which plays at `fps`. */
+export function overlayCues({ track, reading, view, words }, picture, fps) {
+  const size = Math.sqrt(picture.width * picture.height) / 36;
+  const layout = { picture, size, fps, words, direction: reading.direction ?? 1 };
+  const [scaleX, scaleY] = [picture.width / track.width, picture.height / track.height];
+  const frames = track.frames.map((points) => points?.map(([x, y, sure]) => [x * scaleX, y * scaleY, sure]));
+  const trunks = frames.map((points) => points && trunkLength(points));
+  const valueAt = ({ series }, frame) => reading.series?.[series]?.[frame] ?? null;
+  const readouts = readoutsOf(reading, view).filter((readout) => frames.some((_, n) => valueAt(readout, n) !== null));
+
+  const figures = frames.flatMap((points, frame) => {
+    if (!points) return [];
+    const nearby = trunks.slice(Math.max(0, frame - STEADYING_FRAMES), frame + STEADYING_FRAMES + 1);
+    const pen = penFor(median(nearby.filter(Number.isFinite)), size);
+    const shown = readouts.flatMap((readout) => {
+      const value = valueAt(readout, frame);
+      return value === null ? [] : { ...readout, ...readout.angle(points, value), text: words.value(value, "deg") };
+    });
+    const shapes = [
+      ...skeletonShapes(skeletonLines(points, reading.joints?.arm), pen, { edged: false }),
+      ...shown.flatMap((angle) => angleShapes(angle, pen)),
+      ...pillsBeside(shown, pen, layout),
+    ];
+    return { first: frame, last: frame, shapes };
+  });
+
+  const names = readouts.map(({ group, code }) => ({ group, name: words.shortName(code) }));
+  const legend = { first: 0, last: frames.length, shapes: names.length ? legendShapes(names, size * 0.85) : [] };
+  return [...figures, legend, ...momentCues(reading, layout)];
+}

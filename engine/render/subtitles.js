@@ -1,0 +1,68 @@
+// Drawings reach the video as ASS subtitles, so ffmpeg draws them as it encodes and no picture passes through Node.
+// A shape is { path, colour, opacity? } or { text, at, size, align?: "left" | "right" }; text is always white.
+import { writeFileSync } from "node:fs";
+import { runFfmpeg } from "../video/ffmpeg.js";
+import { openScratchFile } from "../video/scratchFile.js";
+import { forBt709Video } from "./colours.js";
+import { FONT } from "./font.js";
+
+const ALIGNMENT = { left: 4, centre: 5, right: 6 };
+
+/** The filter that draws the script given to `runWithScript`. */
+export const DRAW_SCRIPT = "ass=/dev/fd/4:fontsdir=.:shaping=complex";
+
+const hex = (byte) => Math.round(byte).toString(16).padStart(2, "0");
+
+function tagsOf({ path, colour, opacity = 1, text, at, size, align = "centre" }, paint) {
+  if (path) {
+    const [red, green, blue] = paint(colour).map(hex);
+    return String.raw`{\pos(0,0)\c&H${blue}${green}${red}&\1a&H${hex(255 * (1 - opacity))}&\p1}${path}`;
+  }
+  const [x, y, height] = [...at, size * FONT.linePerEm].map((value) => value.toFixed(1));
+  return String.raw`{\an${ALIGNMENT[align]}\pos(${x},${y})\fs${height}}${text}`;
+}
+
+/** Subtitle times are in hundredths of a second, so a frame's drawing starts half a frame early to be safely on it. */
+function startOfFrame(frame, fps) {
+  const hundredths = Math.max(0, Math.round(((frame - 0.5) * 100) / fps));
+  return new Date(hundredths * 10).toISOString().slice(12, 22);
+}
+
+/**
+ * @param cues `{ first, last, shapes }`: shapes shown from frame `first` to frame `last`, later ones on top
+ * @param options.onVideo whether it is drawn on BT.709 video, and not on an RGB picture
+ */
+export function subtitleScript(cues, { width, height, fps = 1, onVideo = false }) {
+  const paint = onVideo ? forBt709Video : (colour) => colour;
+  const events = cues.flatMap(({ first, last, shapes }) => {
+    const times = `${startOfFrame(first, fps)},${startOfFrame(last + 1, fps)}`;
+    return shapes.map((shape) => `Dialogue: 0,${times},Default,${tagsOf(shape, paint)}`);
+  });
+  return `[Script Info]
+ScriptType: v4.00+
+PlayResX: ${width}
+PlayResY: ${height}
+WrapStyle: 2
+Kerning: yes
+YCbCr Matrix: ${onVideo ? "TV.601" : "None"}
+
+[V4+ Styles]
+Format: Name, Fontname, Fontsize, PrimaryColour, ScaleX, ScaleY, BorderStyle, Outline, Shadow, Alignment
+Style: Default,${FONT.family},20,&H00FFFFFF,100,100,1,0,0,7
+
+[Events]
+Format: Layer, Start, End, Style, Text
+${events.join("\n")}
+`;
+}
+
+/** Runs ffmpeg with `script` open for DRAW_SCRIPT. Neither it nor the font is named by a path that needs escaping. */
+export async function runWithScript(script, args, options) {
+  const file = openScratchFile();
+  try {
+    writeFileSync(file.fd, script);
+    return await runFfmpeg(args, { ...options, cwd: FONT.folder, attach: [file.streamFd] });
+  } finally {
+    file.close();
+  }
+}

@@ -10,6 +10,7 @@ import { purchaseRoutes } from "./billing/purchaseRoutes.js";
 import { deletionRoutes } from "./deletion/deletionRoutes.js";
 import { invitationRoutes } from "./workspaces/invitationRoutes.js";
 import { workspaceRoutes } from "./workspaces/workspaceRoutes.js";
+import { trainingRoutes } from "./training/trainingRoutes.js";
 
 /** Each is a Fastify plugin, `async (app, services)`. A route needs a sign-in unless it has `config: { public: true }`. */
 export const ROUTES = [
@@ -25,5 +26,6 @@ export const ROUTES = [
   workspaceRoutes,
   invitationRoutes,
   deletionRoutes,
+  trainingRoutes,
   // More subjects go above this line.
 ];

@@ -41,16 +41,16 @@ export function googleReceipts({ environment, ...connection }) {
     const line = lineFor(product, purchase.lineItems, purchase.testPurchase);
     if (purchase.subscriptionState === "SUBSCRIPTION_STATE_PENDING") throw new ReceiptRefusal("purchase_pending");
     if (!line.latestSuccessfulOrderId || !line.expiryTime) throw new ReceiptRefusal("receipt_invalid");
+    const expiry = Date.parse(line.expiryTime);
+    const paidUp = PAID_UP.includes(purchase.subscriptionState);
     const acknowledged = purchase.acknowledgementState === "ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED";
     return {
       // The token stays the same through renewals; each paid period has its own order.
       reference: line.latestSuccessfulOrderId,
       quantity: 1,
-      periodEnd: new Date(
-        Math.min(Date.parse(line.expiryTime), PAID_UP.includes(purchase.subscriptionState) ? Infinity : Date.now()),
-      ),
+      periodEnd: new Date(paidUp ? expiry : Math.min(expiry, Date.now())),
+      live: true,
       accountId: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
-      revoked: false,
       finish: acknowledged ? undefined : () => api.post(`subscriptions/${product.id}/tokens/${token}:acknowledge`),
     };
   }

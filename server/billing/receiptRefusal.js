@@ -1,3 +1,5 @@
+import { ApiError } from "../http/errors.js";
+
 // A 4xx is the last word on a receipt, and the app lets go of it. Anything that may turn out well later is a 503.
 const REFUSALS = {
   receipt_invalid: [400, "The store did not issue this receipt for this product."],
@@ -10,10 +12,10 @@ const REFUSALS = {
   store_not_set_up: [503, "This server is not set up for that store yet."],
 };
 
-export class ReceiptRefusal extends Error {
+export class ReceiptRefusal extends ApiError {
   constructor(code, cause) {
-    const [statusCode, message] = REFUSALS[code];
-    super(message, { cause });
-    Object.assign(this, { code, statusCode });
+    const [status, message] = REFUSALS[code];
+    super(status, code, message);
+    this.cause = cause;
   }
 }

@@ -1,8 +1,10 @@
 import { coreTables } from "./coreTables.js";
 import { billingTables } from "../billing/billingTables.js";
+import { trainingTables } from "../training/trainingTables.js";
 
 /** Applied in order of name. A released migration never changes: add another. */
 export const MIGRATIONS = {
   "0001-core": coreTables,
+  "0002-training": trainingTables,
   "0004-billing": billingTables,
 };

@@ -1,3 +1,4 @@
+import { makeAcademy } from "../support/academy.js";
 import { freshEmail } from "../support/apiClient.js";
 import { standInClip } from "../support/standInEngine.js";
 
@@ -19,6 +20,11 @@ const ORDER = { tier: "pose", clips: [{ view: "side", sizeBytes: CLIP.length, ca
 const done = (owner, tier = "pose") => owner.analyse({ tier });
 const uploading = async (owner) => (await owner.order(CLIP)).body;
 const failed = async (owner) => (await owner.post(`/analyses/${(await uploading(owner)).id}/cancel`)).body;
+
+const invitationFrom = async (owner, email = freshEmail()) =>
+  (await owner.post(`/workspaces/${(await makeAcademy(owner)).id}/invites`, { email })).body;
+const academyInviting = async (owner) =>
+  `/workspaces/${(await invitationFrom(await owner.meetSomeone(), owner.email)).workspaceId}`;
 
 export const ROUTE_CASES = {
   "GET /health": open(),
@@ -56,6 +62,28 @@ export const ROUTE_CASES = {
     path: `/clips/${(await done(owner)).clips[0].id}/events/ffc`,
     body: { frameIndex: 150 },
   })),
+
+  "DELETE /me": personal(),
+  "POST /purchases": personal(() => ({
+    body: { store: "local", productId: "credits_1", receipt: crypto.randomUUID() },
+  })),
+  "GET /workspaces": personal((owner) => invitationFrom(owner).then(() => ({}))),
+  "POST /workspaces": personal(() => ({ body: { name: "Pace Academy" } })),
+  "DELETE /workspaces/{id}": owned(async (owner) => ({ path: `/workspaces/${(await makeAcademy(owner)).id}` })),
+  "POST /workspaces/{id}/invites": owned(async (owner) => ({
+    path: `/workspaces/${(await makeAcademy(owner)).id}/invites`,
+    body: { email: freshEmail() },
+  })),
+  "DELETE /workspaces/{id}/invites/{inviteId}": owned(async (owner) => {
+    const { id, workspaceId } = await invitationFrom(owner);
+    return { path: `/workspaces/${workspaceId}/invites/${id}` };
+  }),
+  "POST /workspaces/{id}/join": owned(async (owner) => ({ path: `${await academyInviting(owner)}/join` })),
+  "POST /workspaces/{id}/decline": owned(async (owner) => ({ path: `${await academyInviting(owner)}/decline` })),
+  "DELETE /workspaces/{id}/members/{userId}": owned(async (owner) => {
+    const member = await owner.meetSomeone();
+    return { path: `/workspaces/${(await makeAcademy(owner, [member])).id}/members/${member.id}` };
+  }),
 
   // More cases go above this line.
 };

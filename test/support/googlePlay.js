@@ -71,6 +71,11 @@ export async function startGooglePlay() {
     calls,
     failing,
     account: { email: EMAIL, key: privateKey, tokenUrl: `${url}/token` },
+    keyFile: JSON.stringify({
+      client_email: EMAIL,
+      private_key: privateKey.export({ type: "pkcs8", format: "pem" }),
+      token_uri: `${url}/token`,
+    }),
     forgetAccessTokens: () => accessTokens.clear(),
     sellPack: (productId, { quantity = 1, state = "PURCHASED", ...fields } = {}) =>
       sell({

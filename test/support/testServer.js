@@ -15,6 +15,7 @@ function withGifts(server, user) {
   const inTransaction = (act) => server.services.db.transaction().execute(act);
   const userId = user.id;
   return Object.assign(user, {
+    meetSomeone: () => server.signIn(),
     giveCredits: (amount) => inTransaction((trx) => changeCredits(trx, { userId, amount, note: "test" })),
     givePro: ({ used = 0, periodStart = new Date(), periodEnd = new Date(Date.now() + 30 * DAY_MS) } = {}) =>
       inTransaction(async (trx) => {

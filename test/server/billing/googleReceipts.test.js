@@ -43,7 +43,7 @@ test("a subscription runs on when cancelled or in grace, and stops when on hold,
 });
 
 test("a pending payment is to be sent again, and a cancelled one is revoked", async () => {
-  const later = { code: "purchase_pending", statusCode: 503 };
+  const later = { code: "purchase_pending", status: 503 };
   await assert.rejects(verify(PACK, play.sellPack(PACK.id, { state: "PENDING" }).token), later);
   await assert.rejects(verify(PRO, play.sellPro(NEXT_MONTH, { state: "PENDING" }).token), later);
   assert.equal((await verify(PACK, play.sellPack(PACK.id, { state: "CANCELLED" }).token)).revoked, true);
@@ -76,7 +76,7 @@ test("a tester's purchase counts on a sandbox server only", async () => {
 
 test("Google's faults and our own lack of access never condemn a receipt", async () => {
   const { token } = play.sellPack(PACK.id);
-  const later = { code: "store_unreachable", statusCode: 503 };
+  const later = { code: "store_unreachable", status: 503 };
   for (const [action, status] of [
     ["token", 400],
     ["get", 403],

@@ -1,0 +1,37 @@
+const withOwner = (db) =>
+  db
+    .selectFrom("memberships as m")
+    .innerJoin("workspaces as w", "w.id", "m.workspaceId")
+    .innerJoin("users as owner", "owner.id", "w.ownerId")
+    .select(["w.id", "w.type", "w.name", "w.ownerId", "owner.displayName as ownerName"])
+    .orderBy("w.type", "desc")
+    .orderBy("m.createdAt");
+
+const rosters = (db, ownerId) =>
+  db
+    .selectFrom("memberships as m")
+    .innerJoin("workspaces as w", "w.id", "m.workspaceId")
+    .leftJoin("users as u", "u.id", "m.userId")
+    .select(["m.id", "m.workspaceId", "m.userId", "m.role", "m.status", "m.invitedEmail", "u.displayName"])
+    .where("w.ownerId", "=", ownerId)
+    .where("m.role", "=", "member")
+    .orderBy("m.createdAt")
+    .execute();
+
+/** A user's workspaces, Personal first, and the academies they are invited to. Only an owner is told the members. */
+export async function listWorkspaces(db, user) {
+  const [joined, invitations, members] = await Promise.all([
+    withOwner(db).select("m.role").where("m.userId", "=", user.id).where("m.status", "=", "active").execute(),
+    withOwner(db)
+      .select("owner.email as ownerEmail")
+      .where("m.invitedEmail", "=", user.email)
+      .where("m.status", "=", "invited")
+      .execute(),
+    rosters(db, user.id),
+  ]);
+  const workspaces = joined.map((workspace) => ({
+    ...workspace,
+    members: members.filter(({ workspaceId }) => workspaceId === workspace.id),
+  }));
+  return { workspaces, invitations };
+}

@@ -1,0 +1,60 @@
+import { z } from "zod";
+import { loadUser, lockUser } from "../accounts/users.js";
+import { ApiError, notFound } from "../http/errors.js";
+import { id, idParams, name } from "../http/fields.js";
+import { closeAcademy, createAcademy, findAcademy, findOwnAcademy, ownAcademies, removeMember } from "./academies.js";
+import { listWorkspaces } from "./listWorkspaces.js";
+
+const MAX_ACADEMIES = 10;
+
+export async function workspaceRoutes(app, { db }) {
+  app.get(
+    "/workspaces",
+    { schema: { summary: "Your workspaces, the members of those you own, and your invitations" } },
+    async ({ userId }) => listWorkspaces(db, await loadUser(db, userId)),
+  );
+
+  app.post(
+    "/workspaces",
+    { schema: { summary: "Create an academy", body: z.object({ name }) } },
+    async ({ userId, body }, reply) => {
+      const academy = await db.transaction().execute(async (trx) => {
+        await lockUser(trx, userId);
+        if ((await ownAcademies(trx, userId)).length >= MAX_ACADEMIES) {
+          throw new ApiError(409, "too_many_academies", `One account can own at most ${MAX_ACADEMIES} academies.`);
+        }
+        return createAcademy(trx, userId, body.name);
+      });
+      return reply.code(201).send(academy);
+    },
+  );
+
+  app.delete(
+    "/workspaces/:id",
+    { schema: { summary: "Close an academy; its bowlers keep their analyses", params: idParams } },
+    async ({ userId, params }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        await findOwnAcademy(trx, userId, params.id);
+        await closeAcademy(trx, params.id);
+      });
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    "/workspaces/:id/members/:userId",
+    { schema: { summary: "Remove a member, or leave", params: z.object({ id, userId: id }) } },
+    async ({ userId, params }, reply) => {
+      await db.transaction().execute(async (trx) => {
+        const { role } = await findAcademy(trx, userId, params.id);
+        const leaving = params.userId === userId;
+        if (role === "member" && !leaving) throw notFound("member");
+        if (role === "owner" && leaving) {
+          throw new ApiError(409, "owner_cannot_leave", "An owner cannot leave their academy, but can close it.");
+        }
+        await removeMember(trx, params.id, params.userId);
+      });
+      return reply.code(204).send();
+    },
+  );
+}

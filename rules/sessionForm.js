@@ -1,6 +1,7 @@
 // Between a session and its form: { type, day, time, minutes, balls, effort }, with the numbers as they were typed.
 import { formatISO } from "date-fns/formatISO";
 import { isValid } from "date-fns/isValid";
+import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 import { clockTimeOf, dayOf, localDay } from "./calendarDays.js";
 import { sessionSchema } from "./trainingSession.js";
@@ -14,6 +15,11 @@ const checked = (field, value) => (allows(field, value) ? { value } : { problem:
 
 // Whole minutes, as the log shows them, unless that would be none.
 const minutesText = (seconds) => `${seconds < 60 ? Number((seconds / 60).toFixed(2)) : Math.round(seconds / 60)}`;
+
+/** A session to fill in, starting at this time of day on `day`. */
+export function blankSession(id, now, day = localDay(now)) {
+  return { id, type: "bowling", startedAt: formatISO(parseISO(`${day}T${lightFormat(now, "HH:mm:ss")}`)) };
+}
 
 /** The form for a session, which may still lack its duration, balls or effort. */
 export function formOf(session) {

@@ -11,6 +11,15 @@ const isUnsent = (session) => session.syncState === "local";
 
 export const unsentCount = (log) => log.sessions.filter(isUnsent).length + log.pendingDeletes.length;
 
+/** Whether the user saved or deleted something between two states of a log. A sync's own updates do not count. */
+export function hasNewChanges(log, before) {
+  const known = new Set(before.sessions.filter(isUnsent));
+  return (
+    log.pendingDeletes.length > before.pendingDeletes.length ||
+    log.sessions.some((session) => isUnsent(session) && !session.refused && !known.has(session))
+  );
+}
+
 /** Adds or edits a session. An edit is stamped after the version it changes, even on a phone whose clock is behind. */
 export function withSaved(log, { refused, ...fields }, now) {
   const previous = log.sessions.find((session) => session.id === fields.id);

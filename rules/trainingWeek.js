@@ -1,6 +1,7 @@
 import { dayNumber, dayOf, daysFrom, mondayOf, sessionsBetween } from "./calendarDays.js";
+import { SESSION_TYPES } from "./trainingSession.js";
 
-const BALLS_PER_OVER = 6;
+export const BALLS_PER_OVER = 6;
 
 const trainedDays = (sessions) => new Set(sessions.map((session) => dayNumber(dayOf(session))));
 
@@ -49,6 +50,31 @@ export function sessionsByDay(sessions, first, count) {
   const days = new Map(daysFrom(first, count).map((date) => [date, { date, sessions: [] }]));
   for (const session of sessions) days.get(dayOf(session))?.sessions.push(session);
   return [...days.values()];
+}
+
+/** Sessions that are newest first, in the weeks that have any, as `{ monday, sessions }`. */
+export function sessionsByWeek(sessions) {
+  const weeks = [];
+  for (const session of sessions) {
+    if (weeks.length === 0 || dayOf(session) < weeks.at(-1).monday) {
+      weeks.push({ monday: mondayOf(dayOf(session)), sessions: [] });
+    }
+    weeks.at(-1).sessions.push(session);
+  }
+  return weeks;
+}
+
+/** `[type, sum of that field]` for each type that has any, always in the same order. */
+export function sumByType(sessions, field) {
+  const sums = new Map(SESSION_TYPES.map((type) => [type, 0]));
+  for (const session of sessions) sums.set(session.type, sums.get(session.type) + session[field]);
+  return [...sums].filter(([, sum]) => sum > 0);
+}
+
+/** What a day is marked as. Any bowling makes it a bowling day, since those are the ones to space out. */
+export function mainType(sessions) {
+  if (sessions.some((session) => session.type === "bowling")) return "bowling";
+  return sumByType(sessions, "durationSec").sort((a, b) => b[1] - a[1])[0]?.[0];
 }
 
 /** Totals for the Monday-to-Sunday week that holds `today`, with the minutes and balls of each of its days. */

@@ -8,12 +8,14 @@ function toLatinDigit(character) {
   return zero === undefined ? character : `${point - zero}`;
 }
 
+export const latinDigits = (typed) => Array.from(typed.replace(INVISIBLE_MARKS, ""), toLatinDigit).join("");
+
 /**
  * Reads a number as people type it: in any of those scripts, with stray spaces, a decimal point or comma, or one of
  * `units` after it. Returns `{ value }`, or `{ problem }`: "empty", "split" (as in "1 30" or "1:30") or "not_a_number".
  */
 export function readTypedNumber(typed, units = []) {
-  const text = Array.from(typed.replace(INVISIBLE_MARKS, ""), toLatinDigit).join("").trim().toLowerCase();
+  const text = latinDigits(typed).trim().toLowerCase();
   if (text === "") return { problem: "empty" };
 
   const unit = units.find((candidate) => text.endsWith(candidate)) ?? "";

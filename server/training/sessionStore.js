@@ -1,0 +1,72 @@
+import { replacesStored, sessionSchema } from "../../rules/trainingSession.js";
+import { lockUser } from "../accounts/users.js";
+import { notFound } from "../http/errors.js";
+
+const ERASED = Object.fromEntries(Object.keys(sessionSchema.shape).map((field) => [field, null]));
+
+const rowsOf = (db, userId) => db.selectFrom("trainingSessions").where("userId", "=", userId);
+
+const present = ({ revision, deleted, ...session }) =>
+  deleted ? { id: session.id, deleted } : { ...session, syncState: "synced" };
+
+/** Holds the user's other writes back until the transaction ends, so that revisions become visible in order. */
+async function lockSession(trx, userId, id) {
+  await lockUser(trx, userId);
+  return rowsOf(trx, userId).where("id", "=", id).selectAll().executeTakeFirst();
+}
+
+async function write(trx, userId, id, fields) {
+  const { latest } = await rowsOf(trx, userId)
+    .select(({ fn }) => fn.max("revision").as("latest"))
+    .executeTakeFirst();
+  // Revisions follow the clock, so that phones' cursors still hold after the database is restored from a backup.
+  const changes = { ...fields, revision: Math.max(Date.now(), (latest ?? 0) + 1) };
+  const row = await trx
+    .insertInto("trainingSessions")
+    .values({ id, userId, ...changes })
+    .onConflict((conflict) => conflict.column("id").doUpdateSet(changes).where("trainingSessions.userId", "=", userId))
+    .returningAll()
+    .executeTakeFirst();
+  if (!row) throw notFound("session");
+  return row;
+}
+
+/** Stores a session unless it was deleted or a later edit is stored. Resolves with whichever stands. */
+export const putSession = (db, userId, id, session) =>
+  db.transaction().execute(async (trx) => {
+    const stored = await lockSession(trx, userId, id);
+    const stands = stored && (stored.deleted || !replacesStored(session, stored));
+    return present(stands ? stored : await write(trx, userId, id, { ...session, deleted: false }));
+  });
+
+/** Resolves with whether the id was known. An unknown one is retired too, as its PUT may still be on its way. */
+export const deleteSession = (db, userId, id) =>
+  db.transaction().execute(async (trx) => {
+    const stored = await lockSession(trx, userId, id);
+    if (!stored?.deleted) await write(trx, userId, id, { ...ERASED, deleted: true });
+    return Boolean(stored);
+  });
+
+/** A user's sessions, newest first. `fromDay` leaves out those that started before that date. */
+export async function listSessions(db, userId, { fromDay = "" } = {}) {
+  const rows = await rowsOf(db, userId)
+    .where("deleted", "=", false)
+    .where("startedAt", ">=", fromDay)
+    .orderBy("startedAt", "desc")
+    .orderBy("id", "desc")
+    .selectAll()
+    .execute();
+  return rows.map(present);
+}
+
+/** What was saved or deleted after the cursor `since`, oldest change first. */
+export async function listChanges(db, userId, { since, limit }) {
+  const rows = await rowsOf(db, userId)
+    .where("revision", ">", since)
+    .orderBy("revision")
+    .limit(limit + 1)
+    .selectAll()
+    .execute();
+  const page = rows.slice(0, limit);
+  return { sessions: page.map(present), cursor: page.at(-1)?.revision ?? since, more: rows.length > limit };
+}

@@ -1,0 +1,47 @@
+import { z } from "zod";
+import { sessionIdSchema, sessionSchema } from "../../rules/trainingSession.js";
+import { invalid, notFound } from "../http/errors.js";
+import { deleteSession, listChanges, listSessions, putSession } from "./sessionStore.js";
+
+const LARGEST_PAGE = 1000;
+
+const params = z.object({ id: sessionIdSchema });
+
+const querystring = z.object({
+  since: z.coerce.number().int().min(0).optional(),
+  limit: z.coerce.number().int().min(1).max(LARGEST_PAGE).default(LARGEST_PAGE),
+});
+
+export async function trainingRoutes(app, { db }) {
+  app.get(
+    "/training-sessions",
+    { schema: { summary: "List your sessions, or with `since` a page of what changed", querystring } },
+    async ({ userId, query }) =>
+      query.since === undefined ? { sessions: await listSessions(db, userId) } : listChanges(db, userId, query),
+  );
+
+  app.put(
+    "/training-sessions/:id",
+    {
+      schema: {
+        summary: "Save a session, and get the version that stands",
+        params,
+        body: sessionSchema.extend({ id: sessionIdSchema.optional() }),
+      },
+    },
+    async (request) => {
+      const { id = request.params.id, ...session } = request.body;
+      if (id !== request.params.id) throw invalid("id", "must be the id in the address");
+      return putSession(db, request.userId, id, session);
+    },
+  );
+
+  app.delete(
+    "/training-sessions/:id",
+    { schema: { summary: "Delete a session for good", params } },
+    async (request, reply) => {
+      if (!(await deleteSession(db, request.userId, request.params.id))) throw notFound("session");
+      return reply.status(204).send();
+    },
+  );
+}

@@ -1,0 +1,159 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { listSessions } from "../../../server/training/sessionStore.js";
+import { expectError, expectStatus } from "../../support/apiClient.js";
+import { startTestServer } from "../../support/testServer.js";
+import { sessionOn } from "../../support/trainingSessions.js";
+
+let server;
+before(async () => (server = await startTestServer()));
+after(() => server.close());
+
+const put = (bowler, session) => bowler.put(`/training-sessions/${session.id}`, session);
+const remove = (bowler, session) => bowler.delete(`/training-sessions/${session.id}`);
+const list = async (bowler, query = "") => expectStatus(200, await bowler.get(`/training-sessions${query}`));
+const idsOf = (sessions) => sessions.map((session) => session.id);
+
+async function bowlerWith(...sessions) {
+  const bowler = await server.signIn();
+  for (const session of sessions) expectStatus(200, await put(bowler, session));
+  return bowler;
+}
+
+test("a session comes back as it was sent, with its offset, however often it is sent", async () => {
+  const session = sessionOn("2025-01-06T23:40:00+05:30", { syncState: "local", userId: "someone-else" });
+  const bowler = await bowlerWith(session);
+  const stored = { ...session, userId: bowler.id, syncState: "synced" };
+  assert.deepEqual(expectStatus(200, await put(bowler, session)), stored);
+  assert.deepEqual(await list(bowler), { sessions: [stored] });
+});
+
+test("the id in the body, the balls and the plan session may be left out", async () => {
+  const { id, balls, planSessionId, ...gym } = sessionOn("2025-01-06T10:00:00.000Z", { type: "gym" });
+  const stored = expectStatus(200, await (await bowlerWith()).put(`/training-sessions/${id}`, gym));
+  assert.deepEqual([stored.id, stored.balls, stored.planSessionId], [id, 0, null]);
+});
+
+test("the later edit stands, in whatever order and offset the edits arrive", async () => {
+  const session = sessionOn("2025-01-06", { updatedAt: "2025-01-06T13:00:00Z" });
+  const bowler = await bowlerWith(session);
+  const ballsAfter = async (balls, updatedAt) => (await put(bowler, { ...session, balls, updatedAt })).body.balls;
+  assert.equal(await ballsAfter(1, "2025-01-06T18:00:00+05:30"), 36);
+  assert.equal(await ballsAfter(2, "2025-01-06T18:30:00+05:30"), 36);
+  assert.equal(await ballsAfter(3, "2025-01-06T08:00:00.001-05:00"), 3);
+});
+
+test("of twenty edits at once, the latest stands", async () => {
+  const session = sessionOn("2025-01-06");
+  const bowler = await bowlerWith();
+  const edits = Array.from({ length: 20 }, (_, index) => (index * 7) % 20);
+  const answers = await Promise.all(
+    edits.map((balls) => put(bowler, { ...session, balls, updatedAt: new Date(1.7e12 + balls).toISOString() })),
+  );
+  answers.forEach((answer) => expectStatus(200, answer));
+  assert.equal((await list(bowler)).sessions[0].balls, 19);
+});
+
+test("a deleted session stays deleted, even against a later edit, and nothing of it is kept", async () => {
+  const session = sessionOn("2025-01-06");
+  const bowler = await bowlerWith(session);
+  expectStatus(204, await remove(bowler, session));
+  expectStatus(204, await remove(bowler, session));
+  const answer = await put(bowler, { ...session, updatedAt: "2030-01-01T00:00:00Z" });
+  assert.deepEqual(expectStatus(200, answer), { id: session.id, deleted: true });
+  assert.deepEqual(await list(bowler), { sessions: [] });
+
+  const row = await server.services.db
+    .selectFrom("trainingSessions")
+    .where("id", "=", session.id)
+    .selectAll()
+    .execute();
+  assert.deepEqual(
+    Object.keys(row[0]).filter((column) => row[0][column] !== null),
+    ["id", "userId", "revision", "deleted"],
+  );
+});
+
+test("a delete that overtakes its session's upload still holds", async () => {
+  const session = sessionOn("2025-01-06");
+  const bowler = await bowlerWith();
+  expectError(404, "not_found", await remove(bowler, session));
+  assert.equal((await put(bowler, session)).body.deleted, true);
+});
+
+test("with a cursor, only what changed since is fetched, a page at a time", async () => {
+  const [first, second, third] = ["2025-01-08", "2025-01-06", "2025-01-07"].map((day) => sessionOn(day));
+  const bowler = await bowlerWith(first, second, third);
+  const page = await list(bowler, "?since=0&limit=2");
+  const rest = await list(bowler, `?since=${page.cursor}&limit=2`);
+  assert.deepEqual([idsOf(page.sessions), page.more], [[first.id, second.id], true]);
+  assert.deepEqual([idsOf(rest.sessions), rest.more], [[third.id], false]);
+
+  await put(bowler, second);
+  assert.deepEqual(await list(bowler, `?since=${rest.cursor}`), { sessions: [], cursor: rest.cursor, more: false });
+  await remove(bowler, first);
+  assert.deepEqual((await list(bowler, `?since=${rest.cursor}`)).sessions, [{ id: first.id, deleted: true }]);
+});
+
+test("a phone that fetches while others write misses nothing", async () => {
+  const bowler = await bowlerWith();
+  const sessions = Array.from({ length: 40 }, () => sessionOn("2025-01-06"));
+  let writing = true;
+  const writes = Promise.all(sessions.map((session) => put(bowler, session))).finally(() => (writing = false));
+  const seen = [];
+  for (let cursor = 0, last = false; !last;) {
+    last = !writing;
+    const page = await list(bowler, `?since=${cursor}`);
+    seen.push(...page.sessions);
+    cursor = page.cursor;
+  }
+  await writes;
+  assert.deepEqual(idsOf(seen).sort(), idsOf(sessions).sort());
+});
+
+test("sessions are listed newest first, and from a day on the bowler's own clock", async () => {
+  const log = ["2025-01-07", "2025-01-06T00:10:00+05:30", "2025-01-05T23:50:00-08:00"].map((when) => sessionOn(when));
+  const bowler = await bowlerWith(log[1], log[0], log[2]);
+  assert.deepEqual(idsOf((await list(bowler)).sessions), idsOf(log));
+  const recent = await listSessions(server.services.db, bowler.id, { fromDay: "2025-01-06" });
+  assert.deepEqual(idsOf(recent), idsOf(log.slice(0, 2)));
+});
+
+test("another user can neither see, change nor delete a session", async () => {
+  const session = sessionOn("2025-01-06");
+  const [owner, other] = [await bowlerWith(session), await bowlerWith()];
+  const held = await list(owner);
+  expectError(404, "not_found", await put(other, { ...session, balls: 1, updatedAt: "2030-01-01T00:00:00Z" }));
+  expectError(404, "not_found", await remove(other, session));
+  assert.deepEqual((await list(other, "?since=0")).sessions, []);
+  assert.deepEqual(await list(owner), held);
+});
+
+test("an impossible session is refused with its field and the rule", async () => {
+  const bowler = await bowlerWith();
+  const cases = [
+    ["type", "batting", /one of bowling/],
+    ["startedAt", "2025-01-06T17:30:00", /with its offset/],
+    ["startedAt", "2025-02-30T17:30:00Z", /with its offset/],
+    ["startedAt", "1970-01-01T00:00:00Z", /2000 or later/],
+    ["startedAt", new Date(Date.now() + 2 * 86_400_000).toISOString(), /future/],
+    ["durationSec", 0, /1 to 43200 seconds/],
+    ["durationSec", "1200", /1 to 43200 seconds/],
+    ["balls", -1, /0 to 600/],
+    ["balls", 6.5, /0 to 600/],
+    ["effort", 11, /1 to 10/],
+    ["effort", undefined, /1 to 10/],
+    ["planSessionId", "x".repeat(101), /1 to 100/],
+    ["updatedAt", undefined, /with its offset/],
+    ["id", "another", /in the address/],
+  ];
+  for (const [field, value, rule] of cases) {
+    const session = sessionOn("2025-01-06");
+    const answer = await bowler.put(`/training-sessions/${session.id}`, { ...session, [field]: value });
+    const error = expectError(400, "invalid_request", answer);
+    assert.equal(error.field, field);
+    assert.match(error.message, rule);
+  }
+  expectError(400, "invalid_request", await bowler.get("/training-sessions?since=yesterday"));
+  assert.deepEqual(await list(bowler), { sessions: [] });
+});

@@ -3,12 +3,13 @@
 import AudienceNote from "./components/academy/AudienceNote";
 import Invitations from "./components/academy/Invitations";
 import WorkspaceSwitcher from "./components/academy/WorkspaceSwitcher";
+import HomeWeekCard from "./components/training/HomeWeekCard";
 
 /** Above the latest analysis on Home. */
 export const HOME_TOP = [WorkspaceSwitcher, Invitations];
 
 /** Below the latest analysis on Home. */
-export const HOME_CARDS = [];
+export const HOME_CARDS = [HomeWeekCard];
 
 /** Above the submit button on New Analysis. */
 export const NEW_ANALYSIS_NOTES = [AudienceNote];

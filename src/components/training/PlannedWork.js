@@ -1,0 +1,22 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../AppText";
+import GlassCard from "../GlassCard";
+import Pill from "../Pill";
+
+/** What the training plan asks of this session. */
+export default function PlannedWork({ plan }) {
+  const { t } = useTranslation();
+  return (
+    <GlassCard className="gap-2">
+      <Pill icon="calendar" label={t("training.plan.from")} />
+      {plan.title ? <AppText variant="subheading">{plan.title}</AppText> : null}
+      {plan.exercises?.map((exercise, position) => (
+        <View key={position}>
+          <AppText variant="label">{exercise.name}</AppText>
+          <AppText variant="caption">{t("training.plan.exercise", exercise)}</AppText>
+        </View>
+      ))}
+    </GlassCard>
+  );
+}

@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { clockTimeOf, dayOf } from "../../../rules/calendarDays";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import IconBadge from "../IconBadge";
+import Touchable from "../Touchable";
+import { SESSION_LOOKS } from "./sessionLooks";
+import { dayText, durationText } from "./trainingWords";
+
+const SYNC_MARKS = {
+  local: { icon: "phone-portrait-outline", tone: "warning" },
+  synced: { icon: "cloud-done-outline", tone: "hint" },
+  refused: { icon: "alert-circle", tone: "error" },
+};
+
+/** A logged session. Pressing it opens it for editing. */
+function SessionRow({ session, today, hideDay }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { icon, colour } = SESSION_LOOKS[session.type];
+  const sync = session.refused ? "refused" : session.syncState;
+  const when = hideDay ? clockTimeOf(session) : `${dayText(dayOf(session), today)}, ${clockTimeOf(session)}`;
+  const figures = [
+    durationText(session.durationSec),
+    session.balls > 0 && t("training.units.balls", { count: session.balls }),
+    t("training.units.effort", { effort: session.effort }),
+  ];
+  return (
+    <Touchable
+      className="flex-row items-center gap-3"
+      onPress={() => navigation.navigate("SessionForm", { id: session.id })}
+    >
+      <IconBadge name={icon} colour={colour} size={40} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <AppText variant="label">{t(`training.types.${session.type}`)}</AppText>
+          <AppText variant="caption">{when}</AppText>
+        </View>
+        <View className="flex-row items-center gap-1">
+          <AppText variant="caption" className="flex-1 text-ink-soft">
+            {figures.filter(Boolean).join(" · ")}
+          </AppText>
+          <View role="img" aria-label={t(`training.sync.${sync}`)}>
+            <Icon size={16} name={SYNC_MARKS[sync].icon} tone={SYNC_MARKS[sync].tone} />
+          </View>
+        </View>
+        {sync !== "synced" && (
+          <AppText aria-hidden variant="caption" tone={SYNC_MARKS[sync].tone}>
+            {t(`training.sync.${sync}`)}
+          </AppText>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export default memo(SessionRow);

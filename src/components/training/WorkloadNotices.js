@@ -1,0 +1,19 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { workloadNotes } from "../../../rules/bowlingWorkload";
+import Notice from "../Notice";
+
+export default function WorkloadNotices({ sessions, today }) {
+  const { t } = useTranslation();
+  const notes = useMemo(() => workloadNotes(sessions, today), [sessions, today]);
+  if (notes.length === 0) return null;
+  const reasons = notes.map(({ code, ...figures }) => t(`training.workload.${code}`, figures));
+  return (
+    <Notice
+      tone="warning"
+      icon="leaf"
+      title={t("training.workload.title")}
+      text={[...reasons, t("training.workload.advice")].join(" ")}
+    />
+  );
+}

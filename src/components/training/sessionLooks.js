@@ -1,0 +1,9 @@
+import { colours } from "../../theme";
+
+/** One icon and one colour for each type of session, the same on chart, calendar and list. */
+export const SESSION_LOOKS = {
+  bowling: { icon: "baseball", colour: colours.accent.pink },
+  gym: { icon: "barbell", colour: colours.accent.blue },
+  ground: { icon: "walk", colour: colours.accent.green },
+  mobility: { icon: "body", colour: colours.accent.amber },
+};

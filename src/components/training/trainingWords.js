@@ -1,0 +1,51 @@
+import { asOvers } from "../../../rules/trainingWeek";
+import { mondayOf, shiftDay } from "../../../rules/calendarDays";
+import i18n from "../../i18n";
+import { formatDate } from "../../utils/dates";
+
+const t = (key, values) => i18n.t(`training.${key}`, values);
+const twoDigits = (number) => `${number}`.padStart(2, "0");
+const yearUnless = (day, today) => (day.slice(0, 4) === today.slice(0, 4) ? "" : " yyyy");
+
+/** A stopwatch's face: "07:05", or "1:07:05". */
+export function stopwatchText(seconds) {
+  const hours = Math.floor(seconds / 3600);
+  return `${hours ? `${hours}:` : ""}${twoDigits(Math.floor(seconds / 60) % 60)}:${twoDigits(seconds % 60)}`;
+}
+
+export function durationText(seconds) {
+  if (seconds < 60) return t("units.seconds", { seconds });
+  const total = Math.round(seconds / 60);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return t("units.minutes", { minutes });
+  return minutes ? t("units.hoursMinutes", { hours, minutes }) : t("units.hours", { hours });
+}
+
+export const oversText = (balls) => t("units.overs", { overs: asOvers(balls), count: balls === 6 ? 1 : 2 });
+
+/** "3 sessions · 95 min · 36 balls" */
+export const totalsText = ({ sessions, minutes, balls }) =>
+  [
+    t("units.sessions", { count: sessions }),
+    t("units.minutes", { minutes }),
+    balls && t("units.balls", { count: balls }),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+
+export function dayText(day, today) {
+  if (day === today) return t("today");
+  return day === shiftDay(today, -1) ? t("yesterday") : formatDate(day, `EEE d MMM${yearUnless(day, today)}`);
+}
+
+export function weekRangeText(monday, today) {
+  const sunday = shiftDay(monday, 6);
+  const first = formatDate(monday, monday.slice(0, 7) === sunday.slice(0, 7) ? "d" : "d MMM");
+  return `${first} – ${formatDate(sunday, `d MMM${yearUnless(sunday, today)}`)}`;
+}
+
+/** "This week" or "Last week"; null for any other. */
+export function weekName(monday, today) {
+  if (monday === mondayOf(today)) return t("week.this");
+  return shiftDay(monday, 7) === mondayOf(today) ? t("week.last") : null;
+}

@@ -7,14 +7,15 @@ const ruleOfThumb = (code, full, zero) => ({ code, full, zero, basis: "rule_of_t
  * own choice. The norms are second-hand figures from 3D laboratory capture.
  *
  * `weight` orders the gaps. It is highest for what Worthington (2013) linked to pace: the front knee, trunk flexion, a
- * late arm and the run-up.
+ * late arm and the run-up. A category with a `topic` shares that category's finding.
  */
 export const CATEGORIES = [
+  { id: "front_leg", weight: 3, bands: [norm("front_knee_release", 165, 125, "Worthington 2010: 167 ± 19°")] },
   {
-    id: "front_leg",
+    id: "front_leg_hold",
+    topic: "front_leg",
     weight: 3,
     bands: [
-      norm("front_knee_release", 165, 125, "Worthington 2010: 167 ± 19°"),
       ruleOfThumb("front_knee_lowest", 155, 115),
       norm("front_knee_brace", -10, -45, "Portus 2004: a knee that bends 10° after landing"),
     ],

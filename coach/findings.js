@@ -1,4 +1,5 @@
 import { DRILLS_FOR_GAP } from "./drills.js";
+import { weakestOf } from "./scorecard.js";
 
 const MOST_GAPS = 3;
 const STRONG_FROM = 8;
@@ -37,14 +38,24 @@ function gap({ id, checks, high }, words) {
   return { kind: "gap", topic: id, title, text, drillIds: DRILLS_FOR_GAP[id], codes: [weakest.row.code] };
 }
 
+/** One entry for each topic, as weak as the weakest of its categories. */
+function byTopic(categories) {
+  return [...new Set(categories.map(({ topic }) => topic))].map((id) => {
+    const members = categories.filter(({ topic }) => topic === id);
+    const checks = members.flatMap((category) => category.checks);
+    return { id, weight: members[0].weight, checks, ...weakestOf(checks) };
+  });
+}
+
 /**
- * Gaps in order of priority, then strengths. A category is a gap only if it still falls short at the kind end of its
+ * Gaps in order of priority, then strengths. A topic is a gap only if it still falls short at the kind end of its
  * uncertainty, and a strength only if it is still strong at the harsh end. Anything between gets no finding.
  */
 export function writeFindings(categories, words) {
+  const topics = byTopic(categories);
   const cost = ({ weight, score }) => weight * (10 - score);
-  const gaps = categories.filter(({ high }) => high < STRONG_FROM).sort((a, b) => cost(b) - cost(a));
-  const strengths = categories.filter(({ low }) => low >= STRONG_FROM).sort((a, b) => b.weight - a.weight);
+  const gaps = topics.filter(({ high }) => high < STRONG_FROM).sort((a, b) => cost(b) - cost(a));
+  const strengths = topics.filter(({ low }) => low >= STRONG_FROM).sort((a, b) => b.weight - a.weight);
   return [
     ...gaps.slice(0, MOST_GAPS).map((each) => gap(each, words)),
     ...strengths.map((each) => strength(each, words)),

@@ -23,19 +23,23 @@ function check(band, rows) {
   return [{ band, row, score: onBand(band, value), low: Math.min(...ends), high: Math.max(...ends) }];
 }
 
+export function weakestOf(checks) {
+  const least = (key) => Math.min(...checks.map((each) => each[key]));
+  return { score: least("score"), low: least("low"), high: least("high") };
+}
+
 /**
  * Scores each category that has a valid measurement. A category is as good as its weakest measurement, since brace alone
  * is perfect for a knee that is bent throughout. `low` and `high` are the scores at the ends of the uncertainty.
  */
 export function scoreCategories(measurements) {
   const rows = new Map(measurements.map((row) => [row.code, row]));
-  return CATEGORIES.flatMap(({ id, weight, bands }) => {
+  return CATEGORIES.flatMap(({ id, topic = id, weight, bands }) => {
     const checks = bands.flatMap((band) => check(band, rows));
     if (checks.length === 0) return [];
-    const weakest = (key) => Math.min(...checks.map((each) => each[key]));
-    const score = weakest("score");
-    const { basis } = checks.find((each) => each.score === score).band;
-    return [{ id, weight, checks, basis, score, low: weakest("low"), high: weakest("high") }];
+    const weakest = weakestOf(checks);
+    const { basis } = checks.find(({ score }) => score === weakest.score).band;
+    return [{ id, topic, weight, checks, basis, ...weakest }];
   });
 }
 

@@ -6,14 +6,15 @@ import { drawKeyFrames, drawMeasurements } from "./deliveryPages.js";
 import { openSheet, STYLES, WIDTH } from "./sheet.js";
 
 const SCORE_WIDTH = 110;
+const EMOJI = /\p{Extended_Pictographic}|\p{Emoji_Modifier}|\p{Regional_Indicator}|\uFE0F/gu;
 
 function longDate(date, t) {
   const [year, month, day] = date.split("-").map(Number);
-  return t("report.date", { day, month: t("report.months").split(" ")[month - 1], year });
+  return `${day} ${t("report.months").split(" ")[month - 1]} ${year}`;
 }
 
 function drawHead(sheet, { actionScore, disclaimers }, { bowlerName, date }, { t }) {
-  const name = bowlerName ? [[STYLES.heading, bowlerName]] : [];
+  const name = bowlerName ? [[STYLES.heading, bowlerName.replace(EMOJI, "").trim()]] : [];
   sheet.row(
     [
       {
@@ -27,7 +28,7 @@ function drawHead(sheet, { actionScore, disclaimers }, { bowlerName, date }, { t
         lines: [
           [STYLES.label, t("report.actionScore")],
           [STYLES.score, String(actionScore)],
-          [STYLES.note, t("report.outOf", { most: 100 })],
+          [STYLES.note, "/ 100"],
         ],
       },
     ],

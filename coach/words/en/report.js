@@ -1,10 +1,8 @@
 export default {
   report: {
     title: "Bowling action report",
-    date: "{{day}} {{month}} {{year}}",
     months: "January February March April May June July August September October November December",
     actionScore: "Action score",
-    outOf: "out of {{most}}",
     scorecard: "Scorecard",
     scoreRange: "could be {{low}} to {{high}}",
     basis: { norm: "published range", rule_of_thumb: "rule of thumb" },
@@ -74,6 +72,7 @@ export default {
       strength: "A firm front leg stops your hips and throws your upper body over it. Keep it.",
       gap: "A knee that gives way soaks up the run-up that should go into the ball.",
     },
+    front_leg_hold: { name: "Holding the knee firm" },
     landing: {
       name: "Front-leg landing",
       strength: "You land on a long leg, out in front of you, ready to brace.",

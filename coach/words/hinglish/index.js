@@ -1,5 +1,7 @@
+import chat from "./chat.js";
 import drills from "./drills.js";
+import notes from "./notes.js";
 import plan from "./plan.js";
 import report from "./report.js";
 
-export default { ...report, drills, plan };
+export default { ...report, drills, plan, chat, notes };

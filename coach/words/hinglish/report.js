@@ -1,10 +1,8 @@
 export default {
   report: {
     title: "Bowling action ki report",
-    date: "{{day}} {{month}} {{year}}",
     months: "January February March April May June July August September October November December",
     actionScore: "Action score",
-    outOf: "{{most}} mein se",
     scorecard: "Scorecard",
     scoreRange: "{{low}} se {{high}} tak ho sakta hai",
     basis: { norm: "research ki range", rule_of_thumb: "coaching ka mota rule" },
@@ -74,6 +72,7 @@ export default {
       strength: "Mazboot front leg hips ko rok kar upper body ko aage bhejti hai. Ise banaye rakho.",
       gap: "Ghutna baith jaye to run-up ki jo taakat ball mein jaani thi, woh wahin khatam ho jaati hai.",
     },
+    front_leg_hold: { name: "Ghutna tikaye rakhna" },
     landing: {
       name: "Front leg ki landing",
       strength: "Aapki leg lambi aur body se aage padti hai, brace ke liye taiyaar.",

@@ -1,0 +1,26 @@
+import { answerOn, describeMeasurement } from "./answers.js";
+
+const LANGUAGE_NAMES = { en: "English", hi: "Hindi, in Devanagari", hinglish: "Hinglish (Hindi in Latin letters)" };
+
+const RULES = `You are a cricket fast-bowling coach in a phone app. Answer in a few plain sentences, without Markdown.
+Use the facts below. Never invent a measurement, and say so when you do not know.
+Never comment on elbow extension, action legality, ball speed, spinal load or hip-shoulder separation.
+Give no medical, supplement or weight-loss advice, and never urge more bowling than the limits below.`;
+
+const NO_REPORT = `This bowler has no full analysis. Explain measurements, but give no score, verdict, drills or plan.`;
+
+/** The messages for an OpenAI-compatible server: the same briefing that the built-in coach answers from. */
+export function modelMessages({ briefing, topics, history, question }) {
+  const { lang, words, measurements, report } = briefing;
+  const covered = [...(report ? ["score", "gaps", "strengths", "week", "today"] : []), "workload", ...topics];
+  const facts = [
+    ...(measurements ?? []).map((row) => describeMeasurement(row, words)),
+    ...new Set(covered.flatMap((topic) => answerOn(topic, briefing))),
+  ];
+  const system = [RULES, `Reply in ${LANGUAGE_NAMES[lang]}.`, ...(report ? [] : [NO_REPORT]), "Facts:", ...facts];
+  return [
+    { role: "system", content: system.join("\n") },
+    ...history.map(({ role, text }) => ({ role: role === "coach" ? "assistant" : "user", content: text })),
+    { role: "user", content: question },
+  ];
+}

@@ -2,7 +2,7 @@ import { secondsFromNow } from "../database/sql.js";
 
 const FAILED_CLIPS_KEPT_SECONDS = 7 * 86_400;
 // Longer than a chunk or a result can take to write.
-const LATE_WRITE_SECONDS = 2 * 3600;
+export const LATE_WRITE_SECONDS = 2 * 3600;
 
 export const analysisFolder = (analysisId) => `analyses/${analysisId}`;
 const resultsFolder = (analysisId) => `${analysisFolder(analysisId)}/results`;

@@ -1,10 +1,11 @@
 import { identityKey, loadUser, lockUser } from "../accounts/users.js";
-import { deleteAnalysis } from "../analyses/lifecycle.js";
+import { deleteAnalysis, UNFINISHED } from "../analyses/lifecycle.js";
 import { closeAcademy, ownAcademies } from "../workspaces/academies.js";
+import { eraseFiles } from "./eraseFilesJob.js";
 import { rememberUsedAllowances } from "./usedAllowances.js";
 
 const lockAnalysesOf = (trx, userId) =>
-  trx.selectFrom("analyses").select("id").where("subjectUserId", "=", userId).forUpdate().execute();
+  trx.selectFrom("analyses").select(["id", "status"]).where("subjectUserId", "=", userId).forUpdate().execute();
 
 const identityOf = (trx, userId) =>
   trx.selectFrom("identities").selectAll().where("userId", "=", userId).executeTakeFirstOrThrow().then(identityKey);
@@ -20,7 +21,14 @@ async function deleteAccount(trx, services, userId) {
     .deleteFrom("memberships")
     .where((eb) => eb("userId", "=", userId).or("invitedEmail", "=", email))
     .execute();
-  for (const { id } of await lockAnalysesOf(trx, userId)) await deleteAnalysis(trx, services, id);
+  const analyses = await lockAnalysesOf(trx, userId);
+  await eraseFiles(
+    trx,
+    services,
+    analyses.map(({ id }) => id),
+  );
+  // These are refunded, to the user or to an academy's owner.
+  for (const { id, status } of analyses) if (UNFINISHED.includes(status)) await deleteAnalysis(trx, services, id);
   for (const { id } of await ownAcademies(trx, userId)) await closeAcademy(trx, id);
 
   // Read again, since an unfinished free analysis has just been given back.

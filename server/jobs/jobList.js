@@ -3,6 +3,7 @@ import { tidyFilesJob } from "../analyses/files.js";
 import { sampleJob } from "../sample/sampleJob.js";
 import { analyseJob } from "../tracking/analyseJob.js";
 import { correctJob } from "../tracking/correctJob.js";
+import { eraseFilesJob } from "../deletion/eraseFilesJob.js";
 
 /**
  * Each is `{ name, run(data, services, { id, signal }), cron?, giveUp?(data, services, { id }), queue? }`. A job that throws
@@ -14,5 +15,6 @@ export const JOBS = [
   sampleJob,
   tidyFilesJob,
   sweepJob,
+  eraseFilesJob,
   // More jobs go above this line.
 ];

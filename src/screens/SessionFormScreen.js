@@ -64,8 +64,9 @@ export default function SessionFormScreen({ navigation, route: { params = {} } }
     const { session, problems: found } = readSessionForm(form, opened, new Date());
     if (found) {
       setTried(true);
-      // The effort is the last field, and on a small phone its message may be out of sight.
-      if (Object.keys(found).join() === "effort") scroll.current?.scrollToEnd();
+      // On a small phone the message may be out of sight.
+      const lastField = params.timed ? "startedAt" : "effort";
+      if (Object.keys(found).join() === lastField) scroll.current?.scrollToEnd();
       else scroll.current?.scrollTo({ y: 0 });
       return;
     }
@@ -86,6 +87,18 @@ export default function SessionFormScreen({ navigation, route: { params = {} } }
       showToast(t("training.form.deleted"), { label: t("common.undo"), onPress: () => restoreSession(opened) });
     });
 
+  // After a timer the start is known and the effort is not, so the start goes last.
+  const start = (
+    <View className="gap-1.5">
+      <StartPicker day={form.day} time={form.time} onChange={change} />
+      {errorFor("startedAt") && (
+        <AppText role="alert" tone="error">
+          {errorFor("startedAt")}
+        </AppText>
+      )}
+    </View>
+  );
+
   return (
     <Screen
       title={t(
@@ -99,14 +112,7 @@ export default function SessionFormScreen({ navigation, route: { params = {} } }
     >
       {opened.refused && <Notice tone="error" text={t("training.sync.refusedWhy")} />}
       <TypePicker value={form.type} onChange={(type) => change({ type })} />
-      <View className="gap-1.5">
-        <StartPicker day={form.day} time={form.time} onChange={change} />
-        {errorFor("startedAt") && (
-          <AppText role="alert" tone="error">
-            {errorFor("startedAt")}
-          </AppText>
-        )}
-      </View>
+      {!params.timed && start}
       <View className="flex-row gap-3">
         <TextField
           className="flex-1"
@@ -131,6 +137,7 @@ export default function SessionFormScreen({ navigation, route: { params = {} } }
         )}
       </View>
       <EffortPicker value={form.effort} onChange={(effort) => change({ effort })} error={errorFor("effort")} />
+      {params.timed && start}
     </Screen>
   );
 }

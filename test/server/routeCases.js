@@ -1,6 +1,7 @@
 import { makeAcademy } from "../support/academy.js";
 import { freshEmail } from "../support/apiClient.js";
 import { standInClip } from "../support/standInEngine.js";
+import { sessionOn } from "../support/trainingSessions.js";
 
 // One case for every route, which routeWalk.test.js tries without a token, as a stranger, and with bad input.
 //
@@ -26,6 +27,13 @@ const invitationFrom = async (owner, email = freshEmail()) =>
 const academyInviting = async (owner) =>
   `/workspaces/${(await invitationFrom(await owner.meetSomeone(), owner.email)).workspaceId}`;
 
+async function logged(owner) {
+  const body = sessionOn("2025-01-06");
+  const path = `/training-sessions/${body.id}`;
+  await owner.put(path, body);
+  return { path, body };
+}
+
 export const ROUTE_CASES = {
   "GET /health": open(),
   "GET /config": open(),
@@ -35,7 +43,7 @@ export const ROUTE_CASES = {
   "POST /auth/email-code": open(() => ({ body: { email: freshEmail() } })),
   "POST /auth/verify": open(() => ({ body: { email: freshEmail(), code: "000000" } })),
   "POST /auth/social": open(() => ({ body: { provider: "google", idToken: "a.b.c", nonce: "n" } })),
-  // media.test.js shows that these two answer only to a link that the server signed.
+  // mediaCases.js shows that these two answer only to a link that the server signed.
   "GET /media/{*}": open(async (owner) => ({ path: (await done(owner)).clips[0].overlayUrl })),
   "GET /clips/{id}/source": open(async (owner) => ({ path: (await done(owner)).clips[0].sourceUrl })),
 
@@ -84,6 +92,24 @@ export const ROUTE_CASES = {
     const member = await owner.meetSomeone();
     return { path: `/workspaces/${(await makeAcademy(owner, [member])).id}/members/${member.id}` };
   }),
+
+  "GET /training-sessions": personal((owner) => logged(owner).then(() => ({ path: "/training-sessions?since=0" }))),
+  "PUT /training-sessions/{id}": owned(logged),
+  "DELETE /training-sessions/{id}": owned(async (owner) => ({ path: (await logged(owner)).path })),
+
+  "POST /analyses/{id}/upgrade": owned(async (owner) => ({ path: `/analyses/${(await done(owner)).id}/upgrade` })),
+  "GET /analyses/{id}/report.pdf": owned(async (owner) => ({
+    path: `/analyses/${(await done(owner, "full")).id}/report.pdf`,
+  })),
+  "GET /compare": owned(async (owner) => ({
+    path: `/compare?first=${(await done(owner)).id}&second=${(await done(owner)).id}`,
+  })),
+  "GET /chat": owned(async (owner) => ({
+    path: `/chat?threadId=${(await owner.post("/chat", { text: "Hello" })).body.threadId}`,
+  })),
+  "POST /chat": owned(async (owner) => ({
+    body: { analysisId: (await done(owner)).id, text: "How is my front knee?", today: "2027-01-06" },
+  })),
 
   // More cases go above this line.
 };

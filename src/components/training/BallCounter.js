@@ -54,16 +54,17 @@ export default function BallCounter({ timer }) {
         </View>
       </View>
       {planned > 0 && balls >= planned && <Notice tone="good" text={t("training.counter.planDone")} />}
-      <View className="min-h-[140px] grow gap-2">
+      <View className="min-h-[168px] grow gap-2">
         <Touchable
           aria-label={t("training.counter.addBall")}
           haptic={firmTap}
           className="grow items-center rounded-card bg-action-ink"
           onPress={() => count(1)}
         >
-          <AppText variant="display" className="select-none text-white">
+          <AppText variant="display" className="select-none text-[56px] leading-[64px] text-white">
             +1
           </AppText>
+          <AppText className="select-none text-white">{t("training.counter.hint")}</AppText>
         </Touchable>
         <View className="flex-row gap-2">
           <Touchable

@@ -34,7 +34,7 @@ export default function HomeWeekCard() {
               <Pill
                 icon="flame"
                 tone={days ? "warning" : "hint"}
-                label={t("training.streak.days", { count: days })}
+                label={days ? t("training.streak.days", { count: days }) : t("training.streak.notYet")}
                 className="self-center"
               />
             </View>

@@ -24,7 +24,7 @@ export default function TrainingCalendar({ sessions, today }) {
   );
   const past = days.filter((day) => day.date <= today);
   const trained = past.filter((day) => day.sessions.length > 0).length;
-  const summary = t("training.calendar.summary", { trained, days: past.length });
+  const summary = t("training.calendar.summary", { count: trained });
 
   return (
     <GlassCard>

@@ -63,7 +63,7 @@ export default function WeekChart({ days, today, chosenDay, onChoose }) {
   return (
     <View>
       <AppText variant="caption">{t("training.totals.minutes")}</AppText>
-      <View className="-mx-3 flex-row">
+      <View className="-mx-4 flex-row">
         {days.map(({ date, sessions }) => {
           const totals = totalsOf(sessions);
           const toCome = date > today && sessions.length === 0;
@@ -89,7 +89,7 @@ export default function WeekChart({ days, today, chosenDay, onChoose }) {
                 variant="caption"
                 numberOfLines={1}
                 className={classes(
-                  "my-1 rounded-full text-center",
+                  "mx-0.5 my-1 rounded-full text-center tablet:mx-4",
                   date === today && "overflow-hidden bg-night font-bold text-white",
                 )}
               >

@@ -17,13 +17,13 @@ function Total({ name, note, value, before }) {
       aria-label={`${label}: ${value}${note ? ` (${note})` : ""}. ${comparison}`}
       className="grow basis-[40%] rounded-button bg-white/70 px-3 py-2 tablet:basis-[20%]"
     >
-      <AppText variant="label" className="text-ink-soft">
-        {label}
-      </AppText>
-      <View className="grow flex-row flex-wrap items-baseline gap-x-1.5">
-        <AppText variant="figure">{value}</AppText>
+      <View className="grow flex-row flex-wrap items-baseline justify-between">
+        <AppText variant="label" className="text-ink-soft">
+          {label}
+        </AppText>
         {note && <AppText variant="caption">{note}</AppText>}
       </View>
+      <AppText variant="figure">{value}</AppText>
       <View className="flex-row items-center gap-0.5">
         <Icon name={trend} size={12} tone="hint" />
         <AppText variant="caption" className="shrink">

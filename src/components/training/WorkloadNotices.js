@@ -12,6 +12,7 @@ export default function WorkloadNotices({ sessions, today }) {
     <Notice
       tone="warning"
       icon="leaf"
+      className="rounded-card border border-warning/60 bg-white/70"
       title={t("training.workload.title")}
       text={[...reasons, t("training.workload.advice")].join(" ")}
     />

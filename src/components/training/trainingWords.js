@@ -3,7 +3,6 @@ import { mondayOf, shiftDay } from "../../../rules/calendarDays";
 import i18n from "../../i18n";
 import { formatDate } from "../../utils/dates";
 
-const t = (key, values) => i18n.t(`training.${key}`, values);
 const twoDigits = (number) => `${number}`.padStart(2, "0");
 const yearUnless = (day, today) => (day.slice(0, 4) === today.slice(0, 4) ? "" : " yyyy");
 
@@ -14,28 +13,33 @@ export function stopwatchText(seconds) {
 }
 
 export function durationText(seconds) {
-  if (seconds < 60) return t("units.seconds", { seconds });
+  if (seconds < 60) return i18n.t("training.units.seconds", { seconds });
   const total = Math.round(seconds / 60);
   const [hours, minutes] = [Math.floor(total / 60), total % 60];
-  if (hours === 0) return t("units.minutes", { minutes });
-  return minutes ? t("units.hoursMinutes", { hours, minutes }) : t("units.hours", { hours });
+  if (hours === 0) return i18n.t("training.units.minutes", { minutes });
+  return minutes
+    ? i18n.t("training.units.hoursMinutes", { hours, minutes })
+    : i18n.t("training.units.hours", { hours });
 }
 
-export const oversText = (balls) => t("units.overs", { overs: asOvers(balls), count: balls === 6 ? 1 : 2 });
+export const oversText = (balls) =>
+  i18n.t("training.units.overs", { overs: asOvers(balls), count: balls === 6 ? 1 : 2 });
 
 /** "3 sessions · 95 min · 36 balls" */
 export const totalsText = ({ sessions, minutes, balls }) =>
   [
-    t("units.sessions", { count: sessions }),
-    t("units.minutes", { minutes }),
-    balls && t("units.balls", { count: balls }),
+    i18n.t("training.units.sessions", { count: sessions }),
+    i18n.t("training.units.minutes", { minutes }),
+    balls && i18n.t("training.units.balls", { count: balls }),
   ]
     .filter(Boolean)
     .join(" · ");
 
 export function dayText(day, today) {
-  if (day === today) return t("today");
-  return day === shiftDay(today, -1) ? t("yesterday") : formatDate(day, `EEE d MMM${yearUnless(day, today)}`);
+  if (day === today) return i18n.t("training.today");
+  return day === shiftDay(today, -1)
+    ? i18n.t("training.yesterday")
+    : formatDate(day, `EEE d MMM${yearUnless(day, today)}`);
 }
 
 export function weekRangeText(monday, today) {
@@ -46,6 +50,6 @@ export function weekRangeText(monday, today) {
 
 /** "This week" or "Last week"; null for any other. */
 export function weekName(monday, today) {
-  if (monday === mondayOf(today)) return t("week.this");
-  return shiftDay(monday, 7) === mondayOf(today) ? t("week.last") : null;
+  if (monday === mondayOf(today)) return i18n.t("training.week.this");
+  return shiftDay(monday, 7) === mondayOf(today) ? i18n.t("training.week.last") : null;
 }

@@ -3,6 +3,8 @@ import { signInRoutes } from "./accounts/signInRoutes.js";
 import { analysisRoutes } from "./analyses/analysisRoutes.js";
 import { correctionRoutes } from "./analyses/correctionRoutes.js";
 import { mediaRoutes } from "./analyses/mediaRoutes.js";
+import { chatRoutes } from "./chat/chatRoutes.js";
+import { reportRoutes } from "./reports/reportRoutes.js";
 import { statusRoutes } from "./http/statusRoutes.js";
 import { sampleRoutes } from "./sample/sampleRoutes.js";
 import { uploadRoutes } from "./uploads/uploadRoutes.js";
@@ -27,5 +29,7 @@ export const ROUTES = [
   invitationRoutes,
   deletionRoutes,
   trainingRoutes,
+  reportRoutes,
+  chatRoutes,
   // More subjects go above this line.
 ];

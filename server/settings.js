@@ -1,6 +1,7 @@
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 import { z } from "zod";
+import { LONGEST_MODEL_WAIT_SECONDS } from "../rules/chat.js";
 
 /** Something the operator must put right. Its message is one line that says what. */
 export class SetupError extends Error {
@@ -9,6 +10,7 @@ export class SetupError extends Error {
 
 const url = (protocol, example) => z.url({ protocol, error: `must look like ${example}` });
 const webUrl = url(/^https?$/, "https://example.com");
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 const number = (most) => z.coerce.number({ error: "must be a number" }).min(0).max(most);
 
 /** Every environment variable that the server reads. */
@@ -20,7 +22,13 @@ const ENVIRONMENT = z.object({
     .regex(/^postgres(ql)?:\/\//, "must look like postgres://user:password@host/database")
     .optional(),
   PUBLIC_URL: webUrl.optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(",").every((item) => proxy.safeParse(item.trim()).success),
+      "must be the proxies' addresses or ranges, such as 127.0.0.1,10.0.0.0/8",
+    )
+    .optional(),
   WEB_DIR: z.string().default(fileURLToPath(new URL("../dist", import.meta.url))),
   LOG_LEVEL: z.enum(["silent", "error", "warn", "info", "debug"]).optional(),
   CLIP_TIME_LIMIT_SECONDS: number(3600).min(1).default(900),
@@ -36,6 +44,10 @@ const ENVIRONMENT = z.object({
   GOOGLE_KEYS_URL: webUrl.default("https://www.googleapis.com/oauth2/v3/certs"),
   APPLE_CLIENT_ID: z.string().optional(),
   APPLE_KEYS_URL: webUrl.default("https://appleid.apple.com/auth/keys"),
+  COACH_MODEL_URL: webUrl.optional(),
+  COACH_MODEL: z.string().optional(),
+  COACH_MODEL_KEY: z.string().optional(),
+  COACH_MODEL_TIMEOUT_SECONDS: number(LONGEST_MODEL_WAIT_SECONDS).min(1).default(30),
   STORE_ENVIRONMENT: z.enum(["production", "sandbox"]).default("production"),
   APPLE_ROOT_FILE: z.string().optional(),
   APPLE_BUNDLE_ID: z.string().optional(),

@@ -1,4 +1,5 @@
 import { wording } from "../../rules/wording.js";
+import { withAdaptedPlan } from "../reports/adaptedReport.js";
 import { canChange, findAnalysis } from "./access.js";
 import { mapUrls } from "./files.js";
 import { clipsOf } from "./lifecycle.js";
@@ -69,6 +70,7 @@ export function detailOf(row, clips, userId, links) {
 
 /** The analysis as the request's user sees it now. */
 export async function showAnalysis(services, request, id) {
-  const row = await findAnalysis(services.db, request.userId, id);
+  const found = await findAnalysis(services.db, request.userId, id);
+  const row = await withAdaptedPlan(services.db, request.userId, found);
   return detailOf(row, await clipsOf(services.db, id), request.userId, mediaLinks(services, request));
 }

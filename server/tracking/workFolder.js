@@ -7,11 +7,11 @@ const PREFIX = "bowling-work-";
 
 export const REMOVE_WHOLE = { recursive: true, force: true, maxRetries: 3 };
 
-/** Calls `use` with a new temporary folder, which is gone when it returns or throws. */
-export async function inWorkFolder(use) {
+/** Calls `work` with a new temporary folder, which is gone when it returns or throws. */
+export async function inWorkFolder(work) {
   const folder = await mkdtemp(path.join(tmpdir(), PREFIX));
   try {
-    return await use(folder);
+    return await work(folder);
   } finally {
     await rm(folder, REMOVE_WHOLE);
   }

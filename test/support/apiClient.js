@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import { once } from "node:events";
 import { readFileSync } from "node:fs";
+import { request } from "node:http";
 import { standInClip } from "./standInEngine.js";
 import { waitFor } from "./waitFor.js";
 
@@ -89,4 +91,28 @@ export function apiUser(server, { token, user }) {
 /** Signs in to a local-mode server. */
 export async function signInLocally(server, email = freshEmail()) {
   return apiUser(server, expectStatus(200, await callApi(server, "POST", "/auth/verify", { email, code: "000000" })));
+}
+
+/** Starts to send a clip from byte `first` on, and stops half-way. `finish()` sends the rest and gives the status. */
+export async function startChunk(server, { token }, clipId, bytes, first) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    "content-type": "application/octet-stream",
+    "content-length": bytes.length - first,
+    "content-range": `bytes ${first}-${bytes.length - 1}/${bytes.length}`,
+  };
+  const call = request(`${server.url}/clips/${clipId}/upload`, { method: "PUT", headers, agent: false });
+  const answered = once(call, "response").then(
+    ([response]) => response.resume().statusCode,
+    () => null,
+  );
+  const middle = Math.floor((first + bytes.length) / 2);
+  await new Promise((resolve) => call.write(bytes.subarray(first, middle), resolve));
+  return {
+    destroy: () => call.destroy(),
+    finish() {
+      call.end(bytes.subarray(middle));
+      return answered;
+    },
+  };
 }

@@ -1,5 +1,6 @@
 // A quick stand-in for engine/index.js, for tests that are not about the engine. A "clip" is JSON that says what to do.
-import { appendFileSync, existsSync } from "node:fs";
+import { execFileSync } from "node:child_process";
+import { appendFileSync, existsSync, readFileSync, rmSync } from "node:fs";
 import { mkdir, readFile, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { MEASUREMENTS } from "../../rules/measurementList.js";
@@ -13,9 +14,21 @@ export const STAND_IN_URL = import.meta.url;
  * - `crash`: "throw", "engine" (its process dies) or "worker" (it kills the worker too)
  * - `log`: a file to which each run adds a line, `<name> <pid>`
  * - `hold`: a file that must exist before the run goes on
+ * - `holdReporting`: until this file exists, storing the result hangs
+ * - `onCorrect`: the same, for corrections
  * - `size`: pads the clip to this many bytes
  */
 export const standInClip = ({ size = 0, ...script } = {}) => Buffer.from(JSON.stringify(script).padEnd(size));
+
+/** An order for `submit` or `analyse`, of one side-on clip with this script. */
+export const sideClip = (script) => ({ clips: [{ view: "side", bytes: standInClip(script) }] });
+
+/** The `{ name, pid }` of each run in a script's `log`. */
+export const runsIn = (log) =>
+  [...readFileSync(log, { encoding: "utf8", flag: "a+" }).matchAll(/(.+) (\d+)\n/g)].map(([, name, pid]) => ({
+    name,
+    pid: Number(pid),
+  }));
 
 const USUAL = {
   front_knee_ffc: 164,
@@ -126,12 +139,14 @@ export async function analyseClips({ clips, outDir, arm = "right", onProgress })
   await follow(script);
   if (script.fail) return { status: "failed", failCode: script.fail };
   const events = Object.entries(FRAMES).map(([type, frameIndex]) => eventAt(type, frameIndex, false));
-  return {
-    status: "done",
-    arm,
-    clips: await Promise.all(clips.map(({ view }, index) => drawClip(outDir, `${view}-${index}`, view, events))),
-    measurements: measure(clips, script.values),
-  };
+  const drawn = await Promise.all(clips.map(({ view }, index) => drawClip(outDir, `${view}-${index}`, view, events)));
+  if (script.holdReporting && !existsSync(script.holdReporting)) {
+    // Reading a pipe that nobody writes to never ends.
+    const landmarks = path.join(outDir, drawn[0].landmarksUrl);
+    rmSync(landmarks);
+    execFileSync("mkfifo", [landmarks]);
+  }
+  return { status: "done", arm, clips: drawn, measurements: measure(clips, script.values) };
 }
 
 /** Moves the moment, and follows the clip's `onCorrect` script. */

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
+import { sql } from "kysely";
 import pg from "pg";
 
-export const { TEST_DATABASE_URL } = process.env;
+export const TEST_DATABASE_URL = process.env.TEST_DATABASE_URL;
 
 /** For `test`'s options. */
 export const needsPostgres = { skip: !TEST_DATABASE_URL && "set TEST_DATABASE_URL to run this" };
@@ -19,4 +20,13 @@ export async function createTestDatabase() {
   const url = new URL(TEST_DATABASE_URL);
   url.pathname = `/${name}`;
   return { url: url.href, drop: () => queryOnce(TEST_DATABASE_URL, `drop database ${name} with (force)`) };
+}
+
+/** Every row of every table of ours, each as its table's name and its JSON. */
+export async function everyRow(db) {
+  const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
+  const selects = tables.map(
+    ({ tablename }) => sql`select ${sql.lit(tablename)} || to_json(t)::text as row from ${sql.table(tablename)} t`,
+  );
+  return (await sql.join(selects, sql` union all `).execute(db)).rows.map(({ row }) => row);
 }

@@ -53,6 +53,7 @@ export async function startTestServer({ local = true, env = {}, realEngine = fal
   const server = {
     /** A temporary folder that the test may use too. */
     folder,
+    smtpUrl: catcher.url,
     mail: catcher.messages,
     codeFor: catcher.codeFor,
     request: (...call) => callApi(server, ...call),

@@ -1,0 +1,65 @@
+import assert from "node:assert/strict";
+import { after, before, test } from "node:test";
+import { runsIn, sideClip } from "../support/standInEngine.js";
+import { startTestServer } from "../support/testServer.js";
+import { waitFor } from "../support/waitFor.js";
+import { expectDoneAndPaidOnce, expectFailedAndRefunded, expectGone } from "./checks.js";
+
+let server;
+before(async () => (server = await startTestServer({ env: { LOG_LEVEL: "silent" } })));
+after(() => server.close());
+
+async function submit(name, script) {
+  const user = await server.signIn();
+  await user.giveCredits(5);
+  const log = `${server.folder}/${name}.log`;
+  return { user, log, id: (await user.submit(sideClip({ log, ...script }))).id };
+}
+
+for (const crash of ["throw", "engine"]) {
+  test(`an engine that crashes every time (${crash}) fails that analysis only`, async () => {
+    const [bad, good] = [await submit(crash, { crash }), await submit(`after-${crash}`)];
+    await expectDoneAndPaidOnce(server, good.user, good.id);
+    await expectFailedAndRefunded(bad.user, bad.id, "server_fault");
+    assert.equal(runsIn(bad.log).length, 3);
+  });
+}
+
+test("cancelling or deleting an analysis stops its engine", async () => {
+  for (const [method, ending] of [
+    ["post", "/cancel"],
+    ["delete", ""],
+  ]) {
+    const { user, id, log } = await submit(method, { hold: "never" });
+    await waitFor(() => runsIn(log).length > 0, "the engine to start");
+    await user[method](`/analyses/${id}${ending}`);
+    await expectGone(runsIn(log));
+  }
+});
+
+test("an analysis whose job runs out of retries fails and is refunded", async (t) => {
+  t.mock.method(server.services.storage, "read", () => Promise.reject(new Error("The store stays away")));
+  const { user, id } = await submit("outage");
+  await server.services.db
+    .withSchema("pgboss")
+    .updateTable("job")
+    .set({ retryLimit: 1 })
+    .where("name", "=", "analyse")
+    .execute();
+  await expectFailedAndRefunded(user, id, "server_fault");
+});
+
+test("a correction that crashes every time leaves the result as it was", async () => {
+  const { user, id } = await submit("correction", { onCorrect: { crash: "engine" } });
+  const { clips } = await user.settled(id);
+  await user.put(`/clips/${clips[0].id}/events/ffc`, { frameIndex: 150 });
+  await user.until(id, ({ correction }) => correction.failCode === "server_fault");
+  assert.deepEqual((await expectDoneAndPaidOnce(server, user, id)).clips[0].events, clips[0].events);
+});
+
+test("an engine that runs past its time limit is stopped", async () => {
+  await server.restart({ env: { CLIP_TIME_LIMIT_SECONDS: "2" } });
+  const { user, id, log } = await submit("slow", { hold: "never" });
+  await expectFailedAndRefunded(user, id, "timed_out");
+  await expectGone(runsIn(log));
+});

@@ -2,6 +2,17 @@
 export const STRINGS = {
   common: [require("./en/common.json"), require("./hi/common.json"), require("./hinglish/common.json")],
   account: [require("./en/account.json"), require("./hi/account.json"), require("./hinglish/account.json")],
+  home: [require("./en/home.json"), require("./hi/home.json"), require("./hinglish/home.json")],
+  analysis: [require("./en/analysis.json"), require("./hi/analysis.json"), require("./hinglish/analysis.json")],
+  newAnalysis: [
+    require("./en/newAnalysis.json"),
+    require("./hi/newAnalysis.json"),
+    require("./hinglish/newAnalysis.json"),
+  ],
+  guide: [require("./en/guide.json"), require("./hi/guide.json"), require("./hinglish/guide.json")],
+  film: [require("./en/film.json"), require("./hi/film.json"), require("./hinglish/film.json")],
+  status: [require("./en/status.json"), require("./hi/status.json"), require("./hinglish/status.json")],
+  detail: [require("./en/detail.json"), require("./hi/detail.json"), require("./hinglish/detail.json")],
   store: [require("./en/store.json"), require("./hi/store.json"), require("./hinglish/store.json")],
   settings: [require("./en/settings.json"), require("./hi/settings.json"), require("./hinglish/settings.json")],
   academy: [require("./en/academy.json"), require("./hi/academy.json"), require("./hinglish/academy.json")],

@@ -1,4 +1,10 @@
+import AnalysisDetailScreen from "../screens/AnalysisDetailScreen";
+import AnalysisStatusScreen from "../screens/AnalysisStatusScreen";
+import FilmDeliveryScreen from "../screens/FilmDeliveryScreen";
+import FilmingGuideScreen from "../screens/FilmingGuideScreen";
+import HistoryScreen from "../screens/HistoryScreen";
 import HomeScreen from "../screens/HomeScreen";
+import NewAnalysisScreen from "../screens/NewAnalysisScreen";
 import AcademiesScreen from "../screens/AcademiesScreen";
 import DeleteAccountScreen from "../screens/DeleteAccountScreen";
 import SettingsScreen from "../screens/SettingsScreen";
@@ -12,12 +18,18 @@ import TrainingWeekScreen from "../screens/TrainingWeekScreen";
 /** The bottom tabs, in order. `label` is a strings key, and `icon` an Ionicon that has an outline twin. */
 export const TABS = [
   { name: "Home", component: HomeScreen, label: "common.tabs.home", icon: "home" },
+  { name: "History", component: HistoryScreen, label: "common.tabs.history", icon: "film" },
   { name: "Training", component: TrainingWeekScreen, label: "common.tabs.training", icon: "barbell" },
   { name: "Settings", component: SettingsScreen, label: "common.tabs.settings", icon: "settings" },
 ];
 
 /** Screens that open over the tabs, by route name. */
 export const STACK_SCREENS = {
+  NewAnalysis: NewAnalysisScreen,
+  FilmingGuide: FilmingGuideScreen,
+  FilmDelivery: FilmDeliveryScreen,
+  AnalysisStatus: AnalysisStatusScreen,
+  AnalysisDetail: AnalysisDetailScreen,
   Store: StoreScreen,
   Academies: AcademiesScreen,
   Workspace: WorkspaceScreen,

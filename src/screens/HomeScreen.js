@@ -1,14 +1,55 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import AnalysisRow from "../components/analysis/AnalysisRow";
+import Button from "../components/Button";
+import Balances from "../components/home/Balances";
+import FirstDeliveryCard from "../components/home/FirstDeliveryCard";
+import LatestAnalysisCard from "../components/home/LatestAnalysisCard";
+import QueryState from "../components/QueryState";
 import Screen from "../components/Screen";
 import { HOME_CARDS, HOME_TOP } from "../slots";
+import { refreshUser, useUser } from "../state/account";
+import { routeTo, useAnalysisFeed } from "../state/useAnalysisFeed";
+import { formatDate } from "../utils/dates";
 
-export default function HomeScreen() {
+const showAll = (components) => components.map((Card, position) => <Card key={position} />);
+
+export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
+  const { displayName } = useUser();
+  const feed = useAnalysisFeed();
+  const [newest] = feed.data ?? [];
+  const newestDone = feed.data?.find(({ status }) => status === "done");
+  const open = (entry) => () => navigation.navigate(...routeTo(entry));
+
+  // A failure gives its payment back.
+  const newestFailed = newest?.status === "failed";
+  useEffect(() => {
+    if (newestFailed) refreshUser();
+  }, [newestFailed]);
+
   return (
-    <Screen title={t("common.tabs.home")}>
-      {[...HOME_TOP, ...HOME_CARDS].map((Card, position) => (
-        <Card key={position} />
-      ))}
+    <Screen
+      title={t("home.greeting", { name: displayName.split(" ")[0] })}
+      subtitle={formatDate(new Date(), "EEEE, d MMMM")}
+      onRefresh={() => Promise.all([feed.refetch(), refreshUser()])}
+      className="gap-3"
+    >
+      {showAll(HOME_TOP)}
+      <QueryState query={feed}>
+        {() => (
+          <>
+            {!newest && <FirstDeliveryCard />}
+            {newest && newest !== newestDone && <AnalysisRow analysis={newest} onPress={open(newest)} />}
+            {newestDone && <LatestAnalysisCard summary={newestDone} onPress={open(newestDone)} />}
+          </>
+        )}
+      </QueryState>
+      {(newest || (feed.isError && !feed.data)) && (
+        <Button icon="videocam" label={t("home.film")} onPress={() => navigation.navigate("NewAnalysis")} />
+      )}
+      {showAll(HOME_CARDS)}
+      <Balances />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { api, authorise } from "../api/client";
 import i18n from "../i18n";
 import { eraseToken, readToken, writeToken } from "../utils/tokenVault";
-import { eraseAccountData, openAccountStores } from "./accountStorage";
+import { openAccountStores } from "./accountStorage";
 
 /**
  * Who is signed in. `phase` is "opening", "signedOut", "signedIn" or "unreadable" (the phone's storage failed).
@@ -72,13 +72,6 @@ export async function signOut({ expiredEmail = null } = {}) {
   authorise(null);
   useAccount.setState({ phase: "signedOut", user: null, expiredEmail });
   await Promise.all([eraseToken(), openAccountStores(null)]);
-}
-
-/** Signs out and removes everything that the account stored on this phone. */
-export async function signOutAndErase() {
-  const { id } = useAccount.getState().user;
-  await signOut();
-  await eraseAccountData(id);
 }
 
 /** Fetches the balances again. Offline, the last known ones stay. */

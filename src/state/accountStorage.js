@@ -25,12 +25,25 @@ export const whenAccountChanges = (listener) => void changeListeners.push(listen
 /** `listener(userId)` removes what an account keeps outside accountStorage, such as files. */
 export const whenAccountErased = (listener) => void eraseListeners.push(listener);
 
-export const openAccountStores = (userId) => Promise.all(changeListeners.map((listener) => listener(userId)));
+let lastOpening = Promise.resolve();
+
+/** Switches every store to an account, or to none. One switch ends before the next begins. */
+export function openAccountStores(userId) {
+  const open = () => Promise.all(changeListeners.map((listener) => listener(userId)));
+  lastOpening = lastOpening.then(open, open);
+  return lastOpening;
+}
 
 export async function eraseAccountData(userId) {
   const storage = accountStorage(userId);
   await Promise.all((await storage.keys()).map(storage.removeItem));
   await Promise.all(eraseListeners.map((listener) => listener(userId)));
+}
+
+/** Makes a store's `await setState(...)` false, so that a form can stay open. */
+function reportFailedSave() {
+  showToast(i18n.t("common.errors.not_saved"));
+  return false;
 }
 
 /**
@@ -49,7 +62,7 @@ export function createAccountStore(name, initialState, options) {
       skipHydration: true,
       storage: createJSONStorage(() => ({
         getItem: async (key) => (await source?.getItem(key)) ?? null,
-        setItem: (key, value) => target?.setItem(key, value).catch(() => showToast(i18n.t("common.errors.not_saved"))),
+        setItem: (key, value) => target?.setItem(key, value).catch(reportFailedSave),
         removeItem: (key) => target?.removeItem(key),
       })),
     }),

@@ -2,19 +2,19 @@ import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { latinDigits } from "../../../rules/typedNumber";
 import { api } from "../../api/client";
 import { errorText } from "../../i18n/errorText";
 import { signIn } from "../../state/account";
 import { showToast } from "../../state/prompts";
-import { plainDigits } from "../../utils/digits";
 import AppText from "../AppText";
 import Button from "../Button";
 import TextField from "../TextField";
 import { requestCode } from "./EmailForm";
 
 const codeIn = (text) =>
-  plainDigits(text)
-    .replace(/-/g, "")
+  latinDigits(text)
+    .replace(/[\s-]/g, "")
     .match(/^\d{6}$/)?.[0];
 
 export default function CodeForm({ email, local, onChangeEmail }) {

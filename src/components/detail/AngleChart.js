@@ -1,0 +1,150 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
+import { GROUP_COLOURS } from "../../../rules/measurementList";
+import { colours, typeScale } from "../../theme";
+import { useWords } from "../../utils/useWords";
+import AppText from "../AppText";
+import GlassCard from "../GlassCard";
+
+const LINES = [
+  { name: "frontKnee", colour: GROUP_COLOURS.knee },
+  { name: "trunk", colour: GROUP_COLOURS.trunk },
+];
+const PLOT = { left: 34, right: 6, top: 24, height: 64, gap: 34 };
+const GRID_DEGREES = 10;
+const LABEL = { fontSize: typeScale.sm, fontFamily: "sans-serif", fill: colours.hint.ink };
+// FFC and release can be close, so their names lean apart.
+const NAME_ANCHORS = { bfc: "middle", ffc: "end", release: "start" };
+
+/** A frame with no angle breaks the line: joining across it would draw values that were not measured. */
+const pathThrough = (angles, xOf, yOf) =>
+  angles
+    .map((angle, index) =>
+      angle === null ? "" : `${(angles[index - 1] ?? null) === null ? "M" : "L"}${xOf(index)} ${yOf(angle)}`,
+    )
+    .join("");
+
+function Panel({ angles, colour, top, width, xOf, marks }) {
+  const known = angles.filter((angle) => angle !== null);
+  const low = Math.floor(Math.min(...known) / GRID_DEGREES) * GRID_DEGREES;
+  const high = Math.max(Math.ceil(Math.max(...known) / GRID_DEGREES) * GRID_DEGREES, low + 2 * GRID_DEGREES);
+  const yOf = (angle) => top + (PLOT.height * (high - angle)) / (high - low);
+  return (
+    <G>
+      {[low, high].map((angle) => (
+        <G key={angle}>
+          <Line
+            x1={PLOT.left}
+            x2={width - PLOT.right}
+            y1={yOf(angle)}
+            y2={yOf(angle)}
+            stroke={colours.hint.DEFAULT}
+            opacity={0.3}
+          />
+          <Text x={PLOT.left - 5} y={yOf(angle) + 4} textAnchor="end" {...LABEL}>{`${angle}°`}</Text>
+        </G>
+      ))}
+      <Path
+        d={pathThrough(angles, xOf, yOf)}
+        stroke={colour}
+        strokeWidth={3}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+        fill="none"
+      />
+      {marks
+        .filter(({ index }) => angles[index] !== null)
+        .map(({ type, index }) => (
+          <Circle
+            key={type}
+            cx={xOf(index)}
+            cy={yOf(angles[index])}
+            r={4.5}
+            fill="white"
+            stroke={colour}
+            strokeWidth={3}
+          />
+        ))}
+    </G>
+  );
+}
+
+/** Knee and trunk angle through the delivery, from the first side-on clip that has them. */
+export default function AngleChart({ clips }) {
+  const { t } = useTranslation();
+  const words = useWords();
+  const [width, setWidth] = useState(0);
+  const linesOf = ({ series }) => LINES.filter(({ name }) => series?.[name]?.some((angle) => angle !== null));
+  const clip = clips.find(
+    (candidate) => candidate.view === "side" && !candidate.problem && linesOf(candidate).length > 0,
+  );
+  if (!clip) return null;
+
+  const { series, events } = clip;
+  const lines = linesOf(clip);
+  const [start, end] = [series.timesMs[0], series.timesMs.at(-1)];
+  const xOf = (index) =>
+    PLOT.left + ((width - PLOT.left - PLOT.right) * (series.timesMs[index] - start)) / (end - start);
+  const marks = events.map(({ type, frameIndex }) => ({ type, index: frameIndex - series.firstFrame }));
+  const height = PLOT.top + lines.length * (PLOT.height + PLOT.gap) - PLOT.gap + 8;
+
+  return (
+    <GlassCard className="gap-1">
+      <AppText role="heading" variant="subheading">
+        {t("detail.chart.title")}
+      </AppText>
+      <View className="flex-row flex-wrap gap-x-4">
+        {lines.map(({ name, colour }) => (
+          <View key={name} className="flex-row items-center gap-1.5">
+            <View className="h-1 w-4 rounded-full" style={{ backgroundColor: colour }} />
+            <AppText variant="caption">{t(`detail.chart.${name}`)}</AppText>
+          </View>
+        ))}
+      </View>
+      <View
+        accessible
+        role="img"
+        aria-label={t("detail.chart.label")}
+        style={{ height }}
+        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <Svg width={width} height={height}>
+            {marks.map(({ type, index }) => (
+              <G key={type}>
+                <Line
+                  x1={xOf(index)}
+                  x2={xOf(index)}
+                  y1={PLOT.top - 4}
+                  y2={height}
+                  stroke={colours.hint.DEFAULT}
+                  strokeDasharray="3 4"
+                />
+                <Text
+                  x={xOf(index) + { middle: 0, end: 10, start: -14 }[NAME_ANCHORS[type]]}
+                  y={PLOT.top - 10}
+                  textAnchor={NAME_ANCHORS[type]}
+                  fontWeight="600"
+                  {...LABEL}
+                >
+                  {words.shortMoment(type)}
+                </Text>
+              </G>
+            ))}
+            {lines.map(({ name, colour }, position) => (
+              <Panel
+                key={name}
+                angles={series[name]}
+                colour={colour}
+                top={PLOT.top + position * (PLOT.height + PLOT.gap)}
+                {...{ width, xOf, marks }}
+              />
+            ))}
+          </Svg>
+        )}
+      </View>
+    </GlassCard>
+  );
+}

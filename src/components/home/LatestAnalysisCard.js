@@ -1,0 +1,45 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useAnalysis } from "../../api/analyses";
+import { useAnalysisCaption } from "../analysis/AnalysisRow";
+import FigureRow from "../analysis/FigureRow";
+import KeyFrameStrip from "../analysis/KeyFrameStrip";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import NightCard from "../NightCard";
+import Touchable from "../Touchable";
+
+const HEADLINE_CODES = ["front_knee_release", "trunk_forward_release", "ffc_to_release_time"];
+
+export default function LatestAnalysisCard({ summary, onPress }) {
+  const { t } = useTranslation();
+  const caption = useAnalysisCaption(summary);
+  const analysis = useAnalysis(summary.id).data;
+  const measurements = analysis?.measurements ?? [];
+  return (
+    <Touchable onPress={onPress}>
+      <NightCard>
+        <KeyFrameStrip analysis={analysis} />
+        <View className="gap-3 p-4">
+          <View className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <AppText variant="subheading" className="text-white">
+                {t("home.latest")}
+              </AppText>
+              <AppText variant="caption" numberOfLines={1} className="text-night-text">
+                {caption}
+              </AppText>
+            </View>
+            {Number.isFinite(summary.actionScore) && (
+              <AppText variant="label" className="overflow-hidden rounded-full bg-pro px-3 py-1 text-white">
+                {t("analysis.score", { score: summary.actionScore })}
+              </AppText>
+            )}
+            <Icon name="chevron-forward" size={20} colour="white" />
+          </View>
+          <FigureRow onNight rows={measurements.filter(({ code }) => HEADLINE_CODES.includes(code))} />
+        </View>
+      </NightCard>
+    </Touchable>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { colours } from "../../theme";
+import { classes } from "../../utils/classes";
+import { speedsFor } from "../../utils/playback";
+import AppText from "../AppText";
+import Icon from "../Icon";
+import IconButton from "../IconButton";
+import Touchable from "../Touchable";
+import { usePlayhead } from "./usePlayhead";
+
+const SIDE_CONTROL = "w-14 items-center";
+
+export default function TransportControls({ clip, playhead }) {
+  const { t } = useTranslation();
+  const playing = usePlayhead(playhead, (state) => state.playing);
+  const focus = usePlayhead(playhead, (state) => state.focus);
+  const rate = usePlayhead(playhead, (state) => state.rate);
+  const speeds = speedsFor(clip);
+  const chosen = speeds.findIndex((speed) => speed.rate === rate);
+
+  return (
+    <View className="flex-row items-center justify-between">
+      <Touchable
+        aria-label={`${t("detail.speed")}: ${speeds[chosen].label}`}
+        className={SIDE_CONTROL}
+        onPress={() => playhead.setRate(speeds[(chosen + 1) % speeds.length].rate)}
+      >
+        <AppText variant="label" className="text-white">
+          {speeds[chosen].label}
+        </AppText>
+        <AppText variant="caption" className="text-night-text">
+          {t("detail.speed")}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon="play-skip-back"
+        size={18}
+        colour="white"
+        className="bg-white/15"
+        label={t("detail.previousFrame")}
+        onPress={() => playhead.step(-1)}
+      />
+      <IconButton
+        icon={playing ? "pause" : "play"}
+        size={28}
+        colour="white"
+        className="h-14 w-14 bg-action"
+        label={t(playing ? "detail.pause" : "detail.play")}
+        onPress={playhead.toggle}
+      />
+      <IconButton
+        icon="play-skip-forward"
+        size={18}
+        colour="white"
+        className="bg-white/15"
+        label={t("detail.nextFrame")}
+        onPress={() => playhead.step(1)}
+      />
+      <Touchable
+        role="switch"
+        aria-checked={focus}
+        aria-label={t("detail.focus")}
+        className={SIDE_CONTROL}
+        onPress={() => playhead.setFocus(!focus)}
+      >
+        <View
+          className={classes(
+            "my-px h-5 w-9 justify-center rounded-full px-0.5",
+            focus ? "items-end bg-good" : "items-start bg-white/30",
+          )}
+        >
+          <View className="h-4 w-4 items-center justify-center rounded-full bg-white">
+            {focus && <Icon name="checkmark" size={12} colour={colours.good.ink} />}
+          </View>
+        </View>
+        <AppText variant="caption" className="text-night-text">
+          {t("detail.focus")}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { useEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { isUnderWay, useAnalysis } from "../api/analyses";
+import KeyFrameStrip from "../components/analysis/KeyFrameStrip";
+import AppText from "../components/AppText";
+import Button from "../components/Button";
+import ErrorState from "../components/ErrorState";
+import NightCard from "../components/NightCard";
+import QueryState from "../components/QueryState";
+import Screen from "../components/Screen";
+import Failure from "../components/status/Failure";
+import ProgressCard from "../components/status/ProgressCard";
+import StatusSteps from "../components/status/StatusSteps";
+import Uploading from "../components/status/Uploading";
+import { cancelAnalysis, deleteAnalysis, discardUpload } from "../state/analysisActions";
+import { useClipOutbox, useUploadProgress } from "../state/clipOutbox";
+
+function Finished({ analysis }) {
+  const { t } = useTranslation();
+  const valid = analysis.measurements.filter(({ status }) => status === "valid").length;
+  return (
+    <NightCard>
+      <KeyFrameStrip analysis={analysis} />
+      <AppText variant="heading" aria-live="polite" className="px-4 pt-4 text-center text-white">
+        {t("status.readyTitle")}
+      </AppText>
+      <AppText className="px-4 pb-4 text-center text-night-text">
+        {t("analysis.measured", { valid, total: analysis.measurements.length })}
+      </AppText>
+    </NightCard>
+  );
+}
+
+function Progress({ analysis, upload }) {
+  const { t } = useTranslation();
+  const status = analysis?.status ?? "uploading";
+  if (status === "failed" || (status === "uploading" && upload?.refusal))
+    return <Failure analysis={analysis} upload={upload} />;
+  return (
+    <>
+      {status === "uploading" ? (
+        <Uploading upload={upload} analysis={analysis} />
+      ) : status === "done" ? (
+        <Finished analysis={analysis} />
+      ) : (
+        <ProgressCard
+          title={t(`status.working.${status}`)}
+          text={t("status.mayLeave")}
+          fraction={status === "tracking" ? analysis.progress : undefined}
+        />
+      )}
+      <StatusSteps status={status} tier={(analysis ?? upload.request).tier} />
+    </>
+  );
+}
+
+/** Opened with an analysis's `id`, or with the `uploadKey` of clips that were just submitted. */
+export default function AnalysisStatusScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { id: givenId, uploadKey } = route.params;
+  const upload = useClipOutbox(({ uploads }) =>
+    uploads.find(({ key, analysisId }) => (givenId ? analysisId === givenId : key === uploadKey)),
+  );
+  const madeId = useUploadProgress((all) => all[uploadKey]?.analysisId);
+  const id = givenId ?? upload?.analysisId ?? madeId;
+  const query = useAnalysis(id);
+  const analysis = query.error?.status === 404 ? undefined : query.data;
+
+  const refusal = upload?.refusal;
+  const refusalOnOpening = useRef(refusal);
+  useEffect(() => {
+    if (refusal?.status === 402 && refusal !== refusalOnOpening.current)
+      navigation.navigate("Store", { reason: refusal.code });
+  }, [refusal, navigation]);
+
+  function footer() {
+    if (analysis?.status === "done")
+      return (
+        <Button
+          label={t("status.seeResults")}
+          icon="play"
+          onPress={() => navigation.replace("AnalysisDetail", { id })}
+        />
+      );
+    if (analysis ? !analysis.canChange : !upload || id) return null;
+    if (analysis && isUnderWay(analysis))
+      return (
+        <Button variant="plain" tone="error" label={t("status.cancel.confirm")} onPress={() => cancelAnalysis(id)} />
+      );
+    const remove = async () => (await (id ? deleteAnalysis(id) : discardUpload(uploadKey))) && navigation.goBack();
+    return (
+      <Button
+        variant="plain"
+        tone="error"
+        label={t(id ? "status.delete.confirm" : "status.discard.confirm")}
+        onPress={remove}
+      />
+    );
+  }
+
+  return (
+    <Screen title={t("status.title")} footer={footer()} className="max-w-[560px]">
+      {analysis || upload ? (
+        <Progress analysis={analysis} upload={upload} />
+      ) : id ? (
+        <QueryState query={{ ...query, data: undefined }} />
+      ) : (
+        <ErrorState error={{ code: "not_found" }} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { forgetAnalysis, storeAnalysis } from "../api/analyses";
+import { api } from "../api/client";
+import i18n from "../i18n";
+import { errorText } from "../i18n/errorText";
+import { changeUpload, findUpload, removeUpload } from "./clipOutbox";
+import { askToConfirm, showToast } from "./prompts";
+
+const uploadOf = (id) => findUpload((upload) => upload.analysisId === id);
+
+/** Asks, then acts, and shows a failure. Resolves with whether it was done. */
+async function onceConfirmed(subject, icon, act) {
+  const confirmed = await askToConfirm({
+    title: i18n.t(`status.${subject}.title`),
+    message: i18n.t(`status.${subject}.message`),
+    confirmLabel: i18n.t(`status.${subject}.confirm`),
+    cancelLabel: i18n.t("status.keep"),
+    tone: "error",
+    icon,
+  });
+  if (!confirmed) return false;
+  try {
+    await act();
+    return true;
+  } catch (error) {
+    showToast(errorText(error));
+    return false;
+  }
+}
+
+export const cancelAnalysis = (id) =>
+  onceConfirmed("cancel", "stop-circle", async () => {
+    await storeAnalysis(await api(`/analyses/${id}/cancel`, { method: "POST" }));
+    const upload = uploadOf(id);
+    if (upload) await changeUpload(upload.key, { refusal: { code: "cancelled" } });
+  });
+
+export const deleteAnalysis = (id) =>
+  onceConfirmed("delete", "trash", async () => {
+    await api(`/analyses/${id}`, { method: "DELETE" }).catch((error) => error.status === 404 || Promise.reject(error));
+    const upload = uploadOf(id);
+    if (upload) await removeUpload(upload);
+    await forgetAnalysis(id);
+  });
+
+/** For an upload that the server has not yet made an analysis of. */
+export const discardUpload = (key) =>
+  onceConfirmed("discard", "trash", async () => {
+    // The connection may have come back while the question was on screen.
+    const upload = findUpload((candidate) => candidate.key === key);
+    if (upload?.analysisId) await api(`/analyses/${upload.analysisId}`, { method: "DELETE" });
+    if (upload) await removeUpload(upload);
+  });
+
+/** Runs a failed analysis again, or sets a refused upload going. */
+export async function retry({ analysis, upload }) {
+  if (analysis?.status === "failed")
+    await storeAnalysis(await api(`/analyses/${analysis.id}/retry`, { method: "POST" }));
+  if (upload) await changeUpload(upload.key, { refusal: null });
+}

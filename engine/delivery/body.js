@@ -1,0 +1,54 @@
+// Lengths and directions of the whole body. A pose is { frame, ms, points }.
+import { distance, leanFromUp } from "../maths/geometry.js";
+import { minBy, quantile, sum } from "../maths/numbers.js";
+import { ANKLES, HEELS, HIPS, KNEES, middleOf, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
+
+export const SIDES = [0, 1];
+
+export const between = (poses, fromMs, toMs) => poses.filter(({ ms }) => ms >= fromMs && ms <= toMs);
+
+export const legOf = (points, side) => [HIPS, KNEES, ANKLES].map((pair) => points[pair[side]]);
+
+/** Thigh plus shank. A leg looks shorter when it points at the camera, so the longer readings are the true ones. */
+export function legLength(poses) {
+  const lengths = poses.flatMap(({ points }) =>
+    SIDES.map((side) => {
+      const [hip, knee, ankle] = legOf(points, side);
+      return distance(hip, knee) + distance(knee, ankle);
+    }),
+  );
+  return quantile(lengths, 0.7);
+}
+
+export const trunkLean = (points, direction) =>
+  leanFromUp(middleOf(points, HIPS), middleOf(points, SHOULDERS), direction);
+
+export const ankleGap = ({ points }) => Math.abs(points[ANKLES[0]][0] - points[ANKLES[1]][0]);
+
+/** Which way along x the body faces. Knees bend forward and toes point forward, whether or not the camera pans. */
+export function facing(poses) {
+  const votes = poses.flatMap(({ points }) =>
+    SIDES.map((side) => {
+      const [hip, knee, ankle] = legOf(points, side);
+      return knee[0] - (hip[0] + ankle[0]) / 2 + points[TOES[side]][0] - points[HEELS[side]][0];
+    }),
+  );
+  return sum(votes) < 0 ? -1 : 1;
+}
+
+export const nearestPose = (poses, ms) => minBy(poses, (pose) => Math.abs(pose.ms - ms));
+
+/** The time between pictures around `ms`. */
+export function frameGapMs(poses, ms) {
+  const at = poses.indexOf(nearestPose(poses, ms));
+  const [before, after] = [Math.max(0, at - 1), Math.min(poses.length - 1, at + 1)];
+  return Math.abs(poses[after].ms - poses[before].ms) / (after - before);
+}
+
+/** The shoulder-to-wrist line: 0 down, 90 straight back, 180 up, and more once past vertical. */
+export function armAngle(points, side, direction) {
+  return 180 + leanFromUp(points[SHOULDERS[side]], points[WRISTS[side]], direction);
+}
+
+/** A landmark that lies outside the picture has no confidence at all. */
+export const isOutside = (point) => point[2] === 0;

@@ -1,0 +1,133 @@
+// Finds the bowling arm's swing over the top, which marks a delivery from any view. It watches whichever wrist is
+// higher, so left-right mix-ups do not matter, and sizes its windows by the swing itself, so pace and a wrong capture
+// rate do not either.
+import { maxBy, mean, median, ramp } from "../maths/numbers.js";
+import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
+import { ankleGap, between, facing, legLength, trunkLean } from "./body.js";
+
+const BODY_WINDOW_MS = 600;
+const LONGEST_GAP_MS = 150;
+// Heights of the wrist above the shoulder, in trunk lengths: the least for a swing, and the dip that parts two.
+const LEAST_LIFT = 0.5;
+const PARTING_DIP = 0.35;
+const LEAST_SCORE = 0.25;
+// The score of a sign that the clip ends too soon to show.
+const UNSEEN = 0.75;
+// Side-on, the feet are further apart than this in the delivery stride, in leg lengths; end-on they are not.
+const SIDE_ON_STRIDE = 0.55;
+
+/** Stretches of `poses` with no long gap. */
+function unbroken(poses) {
+  const runs = [];
+  poses.forEach((pose, i) =>
+    pose.ms - poses[i - 1]?.ms < LONGEST_GAP_MS ? runs.at(-1).push(pose) : runs.push([pose]),
+  );
+  return runs;
+}
+
+const reach = ({ points }, side, axis) => points[WRISTS[side]][axis] - points[SHOULDERS[side]][axis];
+const higherArm = (pose) => (reach(pose, 0, 1) < reach(pose, 1, 1) ? 0 : 1);
+
+/** From a peak, the index at which `lifts` has gone below the shoulder or is about to rise again. */
+function footOfPeak(lifts, peak, step) {
+  let foot = peak;
+  for (let i = peak + step; lifts[foot] > 0 && i in lifts && lifts[i] < lifts[foot] + PARTING_DIP; i += step) {
+    if (lifts[i] > lifts[peak] || (lifts[i] === lifts[peak] && step < 0)) return null;
+    if (lifts[i] < lifts[foot]) foot = i;
+  }
+  return foot;
+}
+
+function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
+  const top = poses[peak];
+  const levelMs = (foot, inward) => {
+    const share = Math.max(0, lifts[foot] / (lifts[foot] - lifts[foot + inward]));
+    return poses[foot].ms + (lifts[foot] < 0 ? share * (poses[foot + inward].ms - poses[foot].ms) : 0);
+  };
+  const upMs = levelMs(first, 1);
+  const downMs = Math.max(levelMs(last, -1), lifts[last] > 0 ? top.ms + 0.6 * (top.ms - upMs) : 0);
+  const spanMs = Math.max(40, downMs - upMs);
+  const cutShort = poses.at(-1).ms < downMs + spanMs / 2;
+  const later = (sign) => (cutShort ? Math.max(sign, UNSEEN) : sign);
+  const most = (among, value) => Math.max(...among.map((pose) => value(pose)));
+
+  const raised = between(poses, upMs, downMs);
+  const lead = between(poses, upMs - Math.max(BODY_WINDOW_MS, 4 * spanMs), top.ms);
+  const after = between(poses, top.ms, downMs + Math.max(150, 1.5 * spanMs));
+  const direction = facing(lead);
+  const lift = (pose, side = higherArm(pose)) => -reach(pose, side, 1) / trunk;
+  const ahead = (pose) => (direction * reach(pose, higherArm(pose), 0)) / trunk;
+  const height = ({ points }) =>
+    (middleOf(points, HIPS)[1] - Math.min(...SHOULDERS.map((at) => points[at][1]))) / trunk;
+  const behind = most(poses.slice(first, peak + 1), (pose) => -ahead(pose));
+  const inFront = most(poses.slice(peak, last + 1), ahead);
+  const sideOn = most(between(poses, upMs - spanMs, top.ms), ankleGap) / legLength(lead) > SIDE_ON_STRIDE;
+
+  const signs = {
+    overhead: ramp(lifts[peak], LEAST_LIFT, 0.8),
+    seenRising: 0.3 + 0.7 * ramp(lifts[peak] - lifts[first], 0.2, 0.6),
+    // The front arm swings up behind the back in the follow-through, but by then the trunk is bent double.
+    standsTall: ramp(height(top), 0.55, 0.8),
+    frontArmLed:
+      0.4 +
+      0.6 *
+        ramp(
+          most(
+            lead.filter(({ ms }) => ms < upMs),
+            lift,
+          ),
+          -0.3,
+          0.2,
+        ),
+    frontArmDown: ramp(-median(raised.map((pose) => lift(pose, 1 - higherArm(pose)))), -0.3, 0.1),
+    comesDown: later(
+      ramp(
+        most(after, (pose) => -lift(pose)),
+        -0.1,
+        0.35,
+      ),
+    ),
+    trunkFolds: later(0.3 + 0.7 * ramp(height(top) + most(after, (pose) => -height(pose)), 0.1, 0.35)),
+    // Side-on, the wrist rises behind the shoulder and falls in front of it, over a trunk that leans forward.
+    risesBehind: sideOn ? ramp(behind, 0.1, 0.5) : cutShort ? 0.4 : 1,
+    fallsInFront: sideOn ? later(ramp(inFront, 0, 0.4)) : 1,
+    leansIn: sideOn
+      ? ramp(trunkLean(top.points, direction), -20, -5) * ramp(trunkLean(top.points, direction), 80, 65)
+      : 1,
+  };
+  const score = Object.values(signs).reduce((product, sign) => product * sign);
+  const side = Math.round(mean(raised.map(higherArm)));
+  globalThis.SW?.(top.frame, side, +sideOn, score, signs);
+  return { side, direction, sideOn, sweep: Math.min(behind, inFront), top, upMs, downMs, spanMs, score };
+}
+
+function swingsIn(poses) {
+  const trunks = poses.map(({ points }) => trunkLength(points));
+  const trunkAt = poses.map(({ ms }, i) => {
+    const [from, to] = [poses.findIndex((pose) => pose.ms >= ms - BODY_WINDOW_MS), i + 1];
+    return median(trunks.slice(from, to));
+  });
+  const lifts = poses.map((pose, i) => -reach(pose, higherArm(pose), 1) / trunkAt[i]);
+  return lifts.flatMap((lift, peak) => {
+    if (!(lift > LEAST_LIFT)) return [];
+    const [first, last] = [-1, 1].map((step) => footOfPeak(lifts, peak, step));
+    return first === null || last === null ? [] : [judgeSwing(poses, lifts, trunkAt[peak], [first, peak, last])];
+  });
+}
+
+/** Of two swings that look alike, the quicker is the bowling arm's. */
+export const swingRank = ({ score, sideOn, spanMs }) => (score * (sideOn ? 2 : 1)) / Math.sqrt(spanMs);
+
+/** The front arm reaches up and pulls down too, but a quicker swing follows at once. */
+const leadsInto = (swing, next) =>
+  next.top.ms > swing.top.ms && next.upMs < swing.downMs + 2 * swing.spanMs && next.spanMs < swing.spanMs;
+
+/** `poses` are in time order. Returns every swing that could be a delivery, the best first. */
+export function findSwings(poses) {
+  const swings = unbroken(poses)
+    .flatMap(swingsIn)
+    .filter(({ score }) => score >= LEAST_SCORE);
+  return swings
+    .filter((swing) => !swings.some((next) => leadsInto(swing, next) && next.score > swing.score / 2))
+    .sort((a, b) => swingRank(b) - swingRank(a));
+}

@@ -1,0 +1,101 @@
+// From a track to its moments and measurements. Pure, so a corrected moment is measured again without any video.
+import { range } from "../maths/numbers.js";
+import { HEELS, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
+import { frameGapMs, nearestPose } from "./body.js";
+import { legJoints } from "./bodyAngles.js";
+import { checkCamera } from "./checkCamera.js";
+import { checkClock } from "./checkClock.js";
+import { findDelivery } from "./findDelivery.js";
+import { measureAngles } from "./measureAngles.js";
+import { measureSteps } from "./measureSteps.js";
+import { posesOf } from "./posesOf.js";
+import { rowsFor } from "./rows.js";
+import { isTrackingOk } from "./trackingQuality.js";
+
+const ARMS = ["left", "right"];
+
+function problemWith(poses, delivery, trackingOk, view) {
+  if (!poses.length) return "no_bowler";
+  if (!delivery) return trackingOk ? "no_delivery" : "poor_tracking";
+  if (delivery.swing.sideOn !== (view === "side"))
+    return view === "side" ? "end_on_in_side_slot" : "side_on_in_end_slot";
+  return trackingOk ? null : "poor_tracking";
+}
+
+/** Gives each instant its frame and that frame's pose, with the user's corrections in place of what was found. */
+function placeInstants(instants, corrections, poses, track) {
+  const place = (name, found) => {
+    const frame = corrections[name];
+    if (frame === undefined || frame === null) {
+      const pose = found.unseen ? undefined : nearestPose(poses, found.ms);
+      return { ...found, pose, frame: pose?.frame };
+    }
+    const ms = track.timesMs[frame];
+    const pose = track.frames[frame] && poses.findLast((shown) => shown.frame <= frame);
+    return { ms, errorMs: Math.hypot(3, frameGapMs(poses, ms) / 2), pose, frame };
+  };
+  return Object.fromEntries(Object.entries(instants).map(([name, found]) => [name, place(name, found)]));
+}
+
+/** An angle for each frame through the delivery, where the heavy model looked, and null elsewhere. */
+function seriesOf(track, poses, { swing, instants }, angleIn) {
+  const times = Object.values(instants).flatMap(({ ms }) => ms ?? []);
+  const fromMs = Math.min(instants.bfc?.ms ?? Infinity, swing.upMs - swing.spanMs, ...times) - swing.spanMs / 4;
+  const toMs = Math.max(swing.downMs, instants.release.ms ?? 0);
+  const values = track.frames.map(() => null);
+  poses.forEach((pose, i) => {
+    if (pose.ms < fromMs || pose.ms > toMs) return;
+    const value = angleIn(pose);
+    const lastRepeat = (poses[i + 1]?.frame ?? values.length) - 1;
+    for (const frame of range(pose.frame, lastRepeat)) if (track.frames[frame]) values[frame] = value;
+  });
+  return values;
+}
+
+const jointsFor = (side) => ({
+  frontLeg: legJoints(1 - side),
+  backLeg: legJoints(side),
+  arm: [SHOULDERS[side], WRISTS[side]],
+  frontFoot: [HEELS[1 - side], TOES[1 - side]],
+});
+
+/**
+ * Measures one clip's track. `arm` is the profile's setting, which only ever causes a notice: the bowling arm and the
+ * front leg are found from the movement. `corrections` maps a moment to the frame that the user chose for it.
+ */
+export function readDelivery(track, { view, arm, corrections = {} }) {
+  const poses = posesOf(track);
+  const trackingOk = isTrackingOk(track.frames);
+  const found = findDelivery(poses);
+  const camera = found && checkCamera(poses, found, track);
+  const problem = problemWith(poses, found, trackingOk, view) ?? (camera.notSquare ? "not_square" : null);
+  const side = found?.swing.side ?? Math.abs(ARMS.indexOf(arm));
+  const none = track.frames.map(() => null);
+  const reading = {
+    trackingOk,
+    problem,
+    arm: ARMS[side],
+    direction: found?.swing.direction ?? 1,
+    joints: jointsFor(side),
+  };
+  if (problem) {
+    const rows = rowsFor(view, {}, () => ({ reasonCode: problem }));
+    return { ...reading, notices: [], moments: {}, rows, series: { frontKnee: none, trunk: none, arm: none } };
+  }
+
+  const delivery = { ...found, instants: placeInstants(found.instants, corrections, poses, track) };
+  const { results, liveAngle } = measureAngles(poses, delivery, camera);
+  if (view === "side") Object.assign(results, measureSteps(poses, delivery, checkClock(poses, found, track)));
+  const seen = Object.entries(delivery.instants).filter(([name, { unseen }]) => !unseen && name !== "armLevel");
+  const moments = Object.fromEntries(seen.map(([name, { frame }]) => [name, frame]));
+  const series = (name) =>
+    view === "side" || name === "trunk" ? seriesOf(track, poses, delivery, (pose) => liveAngle(name, pose)) : none;
+  globalThis.CK?.(camera);
+  return {
+    ...reading,
+    notices: [track.secondDelivery && "two_deliveries", arm && arm !== reading.arm && "arm_differs"].filter(Boolean),
+    moments,
+    rows: rowsFor(view, moments, (code) => results[code]),
+    series: { frontKnee: series("frontKnee"), trunk: series("trunk"), arm: series("arm") },
+  };
+}

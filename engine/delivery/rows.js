@@ -1,0 +1,36 @@
+// A result is { value, error, variant?, frameIndex? } with `error` one standard deviation, or { reasonCode }.
+import { MEASUREMENTS } from "../../rules/measurementList.js";
+import { roundTo } from "../maths/numbers.js";
+
+// The truth lies within this many standard deviations nine times in ten.
+const NINE_IN_TEN = 1.645;
+const DECIMALS = { deg: 0, ms: 0, leg: 2, "steps/s": 1 };
+
+/** The first of `results` that is unsupported. */
+export const firstUnsupported = (...results) => results.find(({ reasonCode }) => reasonCode);
+
+/** Why nothing can be read at an instant, as a result; undefined when it was seen. */
+export function unseenAt(instants, name) {
+  const NOT_SEEN = {
+    takeOff: "take_off_not_seen",
+    bfc: "bfc_not_seen",
+    backToeOff: "toe_off_not_seen",
+    ffc: "ffc_not_seen",
+    armLevel: "joints_unclear",
+    release: "release_not_seen",
+    frontToeOff: "toe_off_not_seen",
+  };
+  const { unseen } = instants[name];
+  return unseen && { reasonCode: unseen === "outside" ? "feet_out_of_frame" : NOT_SEEN[name] };
+}
+
+/** One row for each measurement that `view` can supply. `resultOf` gives a code's result. */
+export function rowsFor(view, moments, resultOf) {
+  return MEASUREMENTS.filter(({ views }) => views.includes(view)).map(({ code, unit, moment }) => {
+    const { value, error, reasonCode, variant = null, frameIndex = moments[moment] ?? null } = resultOf(code);
+    if (reasonCode) return { code, value: null, uncertainty: null, reasonCode, variant: null, frameIndex };
+    const decimals = DECIMALS[unit];
+    const uncertainty = Math.max(10 ** -decimals, roundTo(NINE_IN_TEN * error + 10 ** -decimals / 4, decimals));
+    return { code, value: roundTo(value, decimals), uncertainty, reasonCode: null, variant, frameIndex };
+  });
+}

@@ -1,0 +1,37 @@
+import { mean, median, sum } from "./numbers.js";
+
+/** The slope of `ys` over `xs` as the median over all pairs (Theil-Sen), so a few wild points do not move it. */
+export function robustSlope(xs, ys) {
+  const slopes = xs.flatMap((x, i) =>
+    xs.slice(0, i).flatMap((other, j) => (x === other ? [] : [(ys[i] - ys[j]) / (x - other)])),
+  );
+  return median(slopes);
+}
+
+/** The least-squares parabola: where it turns, its second derivative, and that derivative's standard error per unit of noise. */
+export function fitParabola(xs, ys) {
+  const centre = mean(xs);
+  const linear = xs.map((x) => x - centre);
+  const dot = (a, b) => sum(a.map((value, i) => value * b[i]));
+  const skew =
+    dot(
+      linear,
+      linear.map((x) => x * x),
+    ) / dot(linear, linear);
+  const spread = dot(linear, linear) / xs.length;
+  const square = linear.map((x) => x * x - skew * x - spread);
+  const curve = dot(square, ys) / dot(square, square);
+  const slope = dot(linear, ys) / dot(linear, linear) - curve * skew;
+  return {
+    turnsAt: centre - slope / (2 * curve),
+    acceleration: 2 * curve,
+    looseness: 2 / Math.sqrt(dot(square, square)),
+  };
+}
+
+/** The `y` at `x` on the straight lines through `xs` (rising) and `ys`; the end values beyond them. */
+export function interpolate(xs, ys, x) {
+  const next = xs.findIndex((value) => value >= x);
+  if (next <= 0) return ys.at(next);
+  return ys[next - 1] + ((ys[next] - ys[next - 1]) * (x - xs[next - 1])) / (xs[next] - xs[next - 1]);
+}

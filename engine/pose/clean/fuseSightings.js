@@ -1,0 +1,79 @@
+// Many sightings of one person, by different models on different crops, become one skeleton for each frame.
+import { maxBy, median, range } from "../../maths/numbers.js";
+import { BODY_TOP, skeletonHeat } from "../landmarks.js";
+import { fitJoint } from "./fitJoint.js";
+import { matchSides, SIDED_JOINTS, untangleSides } from "./sideRepair.js";
+
+const KERNEL_MS = 16;
+const KERNEL_REACH = 2.6;
+const LONGEST_BRIDGE_MS = 85;
+const UNTANGLE_STEP_MS = 30;
+const TOLERANCE_IN_CROPS = 0.022;
+const MODEL_WEIGHTS = { heavy: 1, full: 0.15, lite: 0.04 };
+const ALL_JOINTS = range(0, BODY_TOP);
+
+const TILT_TOLERANCE = (8 * Math.PI) / 180;
+
+/** A better model counts for more, and so does a look whose crop turned out to be tilted as the body is. */
+const weightOf = ({ using, asked, crop }) =>
+  MODEL_WEIGHTS[using] / (1 + ((asked.angle - crop.angle) / TILT_TOLERANCE) ** 2);
+const trustIn = (sighting) => weightOf(sighting) * skeletonHeat(sighting.points) ** 2;
+
+/** The most trusted sighting in each short stretch of time. */
+function bestSightings(sightings, timesMs) {
+  const stretches = [];
+  for (const sighting of sightings) {
+    const current = stretches.at(-1);
+    if (current && timesMs[sighting.frame] - timesMs[current[0].frame] < UNTANGLE_STEP_MS) current.push(sighting);
+    else stretches.push([sighting]);
+  }
+  return stretches.map((stretch) => maxBy(stretch, trustIn));
+}
+
+/** A skeleton at each of `frames` that has a sighting, or lies in a short gap between two. */
+function smooth(sightings, timesMs, frames, joints) {
+  const times = sightings.map(({ frame }) => timesMs[frame]);
+  const skeletons = [];
+  let next = 0;
+  for (const frame of frames) {
+    const now = timesMs[frame];
+    while (times[next] < now) next++;
+    const gap = times[next] === now ? 0 : times[next] - times[next - 1];
+    if (!(gap <= LONGEST_BRIDGE_MS)) continue;
+    const width = Math.max(KERNEL_MS, gap / 2);
+    let [first, end] = [next, next];
+    while (now - times[first - 1] < KERNEL_REACH * width) first--;
+    while (times[end] - now < KERNEL_REACH * width) end++;
+    const near = sightings.slice(first, end);
+    const offsets = near.map((_, i) => (times[first + i] - now) / width);
+    const weights = near.map((sighting, i) => weightOf(sighting) * Math.exp(-(offsets[i] ** 2) / 2));
+    const tolerance = TOLERANCE_IN_CROPS * median(near.map(({ crop }) => crop.size));
+    skeletons[frame] = [];
+    for (const joint of joints) {
+      const samples = near.map(({ points }, i) => {
+        const [x, y, heat] = points[joint];
+        return { t: offsets[i], x, y, heat, weight: weights[i] * (heat * heat + 0.003) };
+      });
+      skeletons[frame][joint] = fitJoint(samples, tolerance);
+    }
+  }
+  return skeletons;
+}
+
+/**
+ * Returns poses, { frame, ms, points }, with [x, y, heat, scatter] for each landmark: one for each of `frames`, or of
+ * the frames that were looked at, unless it lies in a long gap.
+ */
+export function fuseSightings(sightings, timesMs, { frames, swing } = {}) {
+  const inOrder = sightings.toSorted((a, b) => a.frame - b.frame);
+  const outline = untangleSides(bestSightings(inOrder, timesMs), timesMs, swing);
+  const lookedAt = [...new Set(inOrder.map(({ frame }) => frame))];
+  const reference = smooth(outline, timesMs, lookedAt, SIDED_JOINTS);
+  const matched = inOrder.map((sighting) => {
+    const { points, frame } = sighting;
+    const nearest = reference[frame] ?? maxBy(outline, (other) => -Math.abs(other.frame - frame)).points;
+    return { ...sighting, points: matchSides(points, nearest) };
+  });
+  const skeletons = smooth(matched, timesMs, frames ?? lookedAt, ALL_JOINTS);
+  return skeletons.flatMap((points, frame) => [{ frame, ms: timesMs[frame], points }]);
+}

@@ -1,0 +1,79 @@
+// The model mixes up left and right limbs in bursts, above all where they cross. Continuity puts them back.
+import { distance } from "../../maths/geometry.js";
+import { minBy, sum } from "../../maths/numbers.js";
+import { ANKLES, ARM_PAIRS, ELBOWS, HEELS, KNEES, LEG_PAIRS, swapSides, TOES, WRISTS } from "../landmarks.js";
+
+// While the bowling arm is up, it is the higher one, and side-on the other side's foot is the one in front.
+// These say by how many pixels a skeleton breaks that.
+function bowlingWristBelow(points, ms, { side, upMs, downMs }) {
+  return ms < upMs || ms > downMs ? 0 : points[WRISTS[side]][1] - points[WRISTS[1 - side]][1];
+}
+
+function frontFootBehind(points, ms, { side, direction, sideOn, upMs, top }) {
+  return !sideOn || ms < upMs || ms > top.ms ? 0 : direction * (points[ANKLES[side]][0] - points[ANKLES[1 - side]][0]);
+}
+
+const LIMBS = [
+  { pairs: LEG_PAIRS, judgedBy: [...KNEES, ...ANKLES], misplaced: frontFootBehind },
+  { pairs: ARM_PAIRS, judgedBy: [...ELBOWS, ...WRISTS], misplaced: bowlingWristBelow },
+];
+export const SIDED_JOINTS = LIMBS.flatMap(({ judgedBy }) => judgedBy);
+// A knee or a foot is sometimes given to the other leg on its own.
+const PARTS = [
+  { pairs: [KNEES], judgedBy: KNEES },
+  { pairs: [ANKLES, HEELS, TOES], judgedBy: ANKLES },
+];
+// What it costs, in crop sizes, to overrule the model's labels in one frame.
+const OVERRULE_COST = 0.035;
+const BREACH_COST = 5;
+const CARRIED_SPEED = 0.7;
+
+/** The Viterbi path over "as labelled" and "swapped" that keeps one pair of limbs closest to steady motion. */
+function untangle(sightings, { pairs, judgedBy, misplaced }, timesMs, swing) {
+  let paths = [{ cost: 0 }];
+  for (const { points: labelled, frame, crop } of sightings) {
+    const extend = (path, points) => {
+      const { before } = path;
+      const carry = before?.points
+        ? Math.min(1, (frame - path.frame) / (path.frame - before.frame)) * CARRIED_SPEED
+        : 0;
+      const surprise = (joint) => {
+        const [now, earlier] = [path.points[joint], (before.points ?? path.points)[joint]];
+        const expected = [0, 1].map((axis) => now[axis] + carry * (now[axis] - earlier[axis]));
+        return distance(points[joint], expected) / crop.size;
+      };
+      const breach = swing ? (BREACH_COST * Math.max(0, misplaced(points, timesMs[frame], swing))) / crop.size : 0;
+      const cost = (path.points ? sum(judgedBy.map(surprise)) : 0) + (points === labelled ? 0 : OVERRULE_COST) + breach;
+      return { cost: path.cost + cost, points, frame, before: path };
+    };
+    // The cost looks two frames back, so the best path is kept for each pair of last two choices.
+    const lastChoices = [...new Set(paths.map((path) => path.points))];
+    paths = [labelled, swapSides(labelled, pairs)].flatMap((points) =>
+      lastChoices.map((last) =>
+        minBy(
+          paths.filter((path) => path.points === last).map((path) => extend(path, points)),
+          ({ cost }) => cost,
+        ),
+      ),
+    );
+  }
+  const chosen = [];
+  for (let path = minBy(paths, ({ cost }) => cost); path.points; path = path.before) chosen.push(path.points);
+  return chosen.reverse().map((points, i) => ({ ...sightings[i], points }));
+}
+
+/** `sightings` are one to a frame, in time order. Returns them with each arm and leg on one side throughout. */
+export const untangleSides = (sightings, timesMs, swing) =>
+  LIMBS.reduce((current, limb) => untangle(current, limb, timesMs, swing), sightings);
+
+/** `points`, with limbs exchanged wherever that brings them closer to `reference`. */
+export function matchSides(points, reference) {
+  const closer =
+    (margin) =>
+    (current, { pairs, judgedBy }) => {
+      const swapped = swapSides(current, pairs);
+      const gap = (option) => sum(judgedBy.map((joint) => distance(option[joint], reference[joint])));
+      return gap(swapped) < margin * gap(current) ? swapped : current;
+    };
+  return PARTS.reduce(closer(0.6), LIMBS.reduce(closer(1), points));
+}

@@ -1,0 +1,84 @@
+// Chooses the bowler from the whole clip: the person whose arm swings over the top most like a delivery.
+import { findSwings, swingRank } from "../delivery/findSwings.js";
+import { maxBy } from "../maths/numbers.js";
+import { fuseSightings } from "./clean/fuseSightings.js";
+import { cropGap } from "./crop.js";
+import { followPerson } from "./followPerson.js";
+import { cropsAlong } from "./guide.js";
+import { skeletonHeat, wristLift } from "./landmarks.js";
+import { fits } from "./sighting.js";
+import { surveyPeople } from "./surveyPeople.js";
+
+const LEAST_LIFT = 0.4;
+const CLEAR_SWEEP = 0.6;
+const MOST_SUSPECTS = 5;
+const [CHECK_BEFORE_MS, CHECK_AFTER_MS] = [400, 650];
+const SAME_DELIVERY_MS = 1500;
+
+const liftOf = ({ points }) => Math.min(1.1, Math.max(wristLift(points, 0), wristLift(points, 1)));
+const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points);
+
+/** Follows whoever raised an arm in `suspect`, and has the heavy model look at what they did around then. */
+async function examine(viewer, frames, seen, suspect) {
+  const { timesMs } = viewer;
+  const path = await followPerson(viewer, frames, seen, suspect);
+  const swingsIn = (sightings) => findSwings(fuseSightings(sightings, timesMs));
+  const raisedMs = timesMs[suspect.frame];
+  const hinted = swingsIn(path).find(
+    ({ top, sweep }) => sweep > CLEAR_SWEEP && Math.abs(top.ms - raisedMs) < CHECK_AFTER_MS,
+  );
+  const [from, to] = hinted
+    ? [hinted.upMs - CHECK_BEFORE_MS / 2, hinted.downMs + CHECK_BEFORE_MS / 2]
+    : [raisedMs - CHECK_BEFORE_MS, raisedMs + CHECK_AFTER_MS];
+  const crops = cropsAlong(path, timesMs);
+  const inWindow = (frame) => crops[frame] && timesMs[frame] >= from && timesMs[frame] <= to;
+  const checked = frames.filter(
+    (frame) => inWindow(frame) && !path.some((seen) => seen.frame === frame && seen.using === "heavy"),
+  );
+  const looks = await Promise.all(checked.map((frame) => viewer.look(frame, crops[frame], "heavy")));
+  const sightings = [...path, ...looks.filter((look) => fits(look, crops[look.frame]))];
+  const swing = swingsIn(sightings).find(({ top }) => top.ms >= from && top.ms <= to) ?? hinted;
+  const [first, last] = swing ? [swing.top.ms - SAME_DELIVERY_MS, swing.top.ms + SAME_DELIVERY_MS] : [from, to];
+  globalThis.EX?.(suspect.frame, path[0].frame, path.at(-1).frame, hinted?.top.frame, swing?.top.frame);
+  const covers = ({ frame, crop }) =>
+    crop === suspect.crop ||
+    (timesMs[frame] >= first && timesMs[frame] <= last && crops[frame] && cropGap(crop, crops[frame]) < 0.3);
+  return { path, sightings, swing, covers };
+}
+
+/**
+ * `frames` are the few frames to search. Returns the bowler's path, all their sightings, their swing, and whether there was a second
+ * delivery. With no delivery it returns the sightings of whoever was seen best, which may be none.
+ */
+export async function findBowler(viewer, frames) {
+  const seen = frames.map(() => []);
+  const examined = [];
+  const shortSide = Math.min(viewer.width, viewer.height);
+  const longSide = Math.max(viewer.width, viewer.height);
+  // Small tiles find a distant bowler but cost several times as much, so they are tried only when large ones fail.
+  const searches = [
+    { tileSize: shortSide, firstSlot: 2 },
+    { tileSize: Math.min(0.7 * shortSide, 0.28 * longSide), firstSlot: 5 },
+  ];
+  for (const { tileSize, firstSlot } of searches) {
+    await surveyPeople(viewer, frames, seen, tileSize, firstSlot);
+    const suspects = seen.flat().filter((sighting) => liftOf(sighting) > LEAST_LIFT);
+    for (let tries = 0; tries < MOST_SUSPECTS; tries++) {
+      const open = suspects.filter((suspect) => !examined.some(({ covers }) => covers(suspect)));
+      if (!open.length) break;
+      examined.push(await examine(viewer, frames, seen, maxBy(open, promiseOf)));
+    }
+    const deliveries = examined.filter(({ swing }) => swing);
+    const best = maxBy(deliveries, ({ swing }) => swingRank(swing) * skeletonHeat(swing.top.points));
+    if (best) {
+      const second = deliveries.some(
+        ({ swing }) =>
+          Math.abs(swing.top.ms - best.swing.top.ms) > SAME_DELIVERY_MS && swing.score > 0.6 * best.swing.score,
+      );
+      return { ...best, secondDelivery: second };
+    }
+  }
+  const clearest = maxBy(seen.flat(), ({ points, crop }) => skeletonHeat(points) * Math.sqrt(crop.size));
+  const path = clearest ? await followPerson(viewer, frames, seen, clearest) : [];
+  return { path, sightings: path, secondDelivery: false };
+}

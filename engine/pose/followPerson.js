@@ -1,0 +1,97 @@
+// Follows one person through the whole clip from one sighting, without changing to someone who passes by.
+import { distance } from "../maths/geometry.js";
+import { mean, median, minBy } from "../maths/numbers.js";
+import { matchSides } from "./clean/sideRepair.js";
+import { cropGap, SAME_PERSON_GAP } from "./crop.js";
+import { BODY_CENTRE, skeletonHeat, TRUNK_AND_LEGS } from "./landmarks.js";
+import { isPerson } from "./sighting.js";
+
+const MEMORY = 4;
+const MOST_MISSES = 10;
+const MOST_SMALL_STEPS = 4;
+// How poor a match ends the search after each try: what the survey saw, the full model, and the heavy one.
+const [SURE, LIKELY, PLAUSIBLE] = [0.1, 0.17, 0.24];
+
+/** Where the person should be at `frame`, and what they wear, from their last few sightings. */
+function expectationAt(frame, path) {
+  const recent = path.slice(-MEMORY);
+  const last = recent.at(-1);
+  const speeds = recent.slice(1).map((now, i) => (now.crop.x - recent[i].crop.x) / (now.frame - recent[i].frame));
+  const x = last.crop.x + (speeds.length ? median(speeds) * (frame - last.frame) : 0);
+  const size = median(recent.map(({ crop }) => crop.size));
+  const angle = mean([last.crop.angle, median(recent.slice(-3).map(({ crop }) => crop.angle))]);
+  const shirt = [0, 1, 2].map((channel) => median(path.slice(-4 * MEMORY).map((seen) => seen.shirt[channel])));
+  return { crop: { x, y: last.crop.y, size, angle }, shirt, last };
+}
+
+/** How differently two sightings hold their bodies, wherever they stand, in pixels. */
+function postureGap(a, b) {
+  const offset = [0, 1].map((axis) => b.points[BODY_CENTRE][axis] - a.points[BODY_CENTRE][axis]);
+  const moved = matchSides(
+    a.points.map(([x, y]) => [x + offset[0], y + offset[1]]),
+    b.points,
+  );
+  return mean(TRUNK_AND_LEGS.map((joint) => distance(moved[joint], b.points[joint])));
+}
+
+function mismatch(sighting, { crop, shirt, last }, bystanders) {
+  const colourGap = Math.hypot(...sighting.shirt.map((value, channel) => value - shirt[channel]));
+  const doubt = Math.max(0, 0.6 - skeletonHeat(sighting.points));
+  const standsLike = (other) =>
+    cropGap(other.crop, sighting.crop) < 0.3 && postureGap(other, sighting) < 0.6 * postureGap(last, sighting);
+  if (bystanders.some(standsLike)) return Infinity;
+  return cropGap(sighting.crop, crop) + 0.4 * Math.max(0, colourGap - 0.15) + 0.4 * doubt;
+}
+
+async function nextSighting(viewer, frame, path, { known = [], bystanders, models }) {
+  const expected = expectationAt(frame, path);
+  const options = [...known];
+  const bestWithin = (limit) => {
+    const close = options.filter((option) => mismatch(option, expected, bystanders) < limit);
+    return minBy(close, (option) => mismatch(option, expected, bystanders));
+  };
+  for (const using of models) {
+    if (bestWithin(using === "full" ? SURE : LIKELY)) break;
+    const look = await viewer.look(frame, expected.crop, using);
+    if (isPerson(look, viewer)) options.push(look);
+  }
+  return bestWithin(PLAUSIBLE);
+}
+
+/** The fresh frames after `from` up to `to`, in either direction, thinned to a few. */
+function smallSteps(viewer, from, to) {
+  const inside = viewer.freshFrames.filter((frame) => frame !== from && (frame - from) * (frame - to) <= 0);
+  const stride = Math.ceil(inside.length / MOST_SMALL_STEPS);
+  return (to > from ? inside : inside.reverse()).filter((_, i) => (inside.length - 1 - i) % stride === 0);
+}
+
+async function followOneWay(viewer, frames, seen, start, step) {
+  const path = [start];
+  let [misses, bystanders] = [0, []];
+  for (let slot = frames.indexOf(start.frame) + step; seen[slot] && misses < MOST_MISSES; slot += step) {
+    const last = path.at(-1);
+    const isOther = ({ crop, points }) => cropGap(crop, last.crop) > SAME_PERSON_GAP && skeletonHeat(points) > 0.5;
+    if (!misses) bystanders = seen[slot - step].filter(isOther);
+    const next = await nextSighting(viewer, frames[slot], path, {
+      known: seen[slot],
+      bystanders,
+      models: ["full", "heavy"],
+    });
+    if (next) path.push(next);
+    // A whipped camera or a neighbour can break one long step where short ones hold.
+    for (const frame of next || misses ? [] : smallSteps(viewer, last.frame, frames[slot])) {
+      const between = await nextSighting(viewer, frame, path, { bystanders, models: ["heavy"] });
+      if (between) path.push(between);
+    }
+    misses = path.at(-1).frame === frames[slot] ? 0 : misses + 1;
+    const { x } = expectationAt(frames[slot], path).crop;
+    if (x < 0 || x > viewer.width) break;
+  }
+  return path.slice(1);
+}
+
+/** The person's sightings in time order: one for each of `frames` in which they were found, and a few between. */
+export async function followPerson(viewer, frames, seen, start) {
+  const [before, after] = await Promise.all([-1, 1].map((step) => followOneWay(viewer, frames, seen, start, step)));
+  return [...before.reverse(), start, ...after];
+}

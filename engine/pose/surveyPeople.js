@@ -1,0 +1,49 @@
+// Finds everyone in a clip at a low frame rate: the detector gives seeds, and each seed is followed both ways.
+import { range } from "../maths/numbers.js";
+import { cropGap, SAME_PERSON_GAP } from "./crop.js";
+import { isPerson } from "./sighting.js";
+
+const SEED_EVERY = 6;
+const MOST_SEEDS_IN_FRAME = 5;
+
+/** Overlapping squares of `size` that cover the frame. */
+function tilesOf({ width, height }, size) {
+  const centres = (length) => {
+    const count = Math.ceil(Math.max(0, length - size) / (0.8 * size));
+    return range(0, count).map((i) => (count ? size / 2 + (i * (length - size)) / count : length / 2));
+  };
+  return centres(height).flatMap((y) => centres(width).map((x) => ({ x, y, size, angle: 0 })));
+}
+
+async function seedsIn(viewer, frame, tiles) {
+  const hits = (await Promise.all(tiles.map((tile) => viewer.detect(frame, tile)))).flat();
+  const seeds = [];
+  for (const { crop } of hits.sort((a, b) => b.score - a.score)) {
+    if (seeds.every((seed) => cropGap(seed, crop) > SAME_PERSON_GAP)) seeds.push(crop);
+  }
+  return seeds.slice(0, MOST_SEEDS_IN_FRAME);
+}
+
+/**
+ * Adds to `seen`, which holds a list of sightings for each of `frames`. The detector needs a person to fill a quarter
+ * of what it is shown, so `tileSize` sets the smallest person found. All followers step together, which keeps every
+ * core busy and the result the same from run to run.
+ */
+export async function surveyPeople(viewer, frames, seen, tileSize, firstSlot) {
+  const tiles = tilesOf(viewer, tileSize);
+  const slots = range(0, frames.length - 1).filter((slot) => slot % SEED_EVERY === firstSlot);
+  const seeds = await Promise.all(slots.map((slot) => seedsIn(viewer, frames[slot], tiles)));
+  const isNew = ({ slot, crop }) => seen[slot]?.every((other) => cropGap(other.crop, crop) > SAME_PERSON_GAP);
+
+  let followers = slots.flatMap((slot, i) => seeds[i].map((crop) => ({ slot, crop, steps: [1, -1] })));
+  while ((followers = followers.filter(isNew)).length) {
+    const looks = await Promise.all(followers.map(({ slot, crop }) => viewer.look(frames[slot], crop, "full")));
+    followers = followers.flatMap(({ slot, steps, from }, i) => {
+      const { crop } = looks[i];
+      if (!isPerson(looks[i], viewer) || !isNew({ slot, crop })) return [];
+      seen[slot].push(looks[i]);
+      const ahead = from ? { ...crop, x: 1.7 * crop.x - 0.7 * from.x, y: crop.y } : crop;
+      return steps.map((step) => ({ slot: slot + step, crop: ahead, steps: [step], from: crop }));
+    });
+  }
+}

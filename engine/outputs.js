@@ -9,7 +9,7 @@ import { renderOverlay } from "./render/overlay.js";
 const DRAWN_FILES = ["overlay.mp4", ...MOMENTS.map((type) => `${type}.jpg`)];
 
 /** Draws one clip's overlay and key frames into `folder`. If either fails, the other is stopped and waited for. */
-export async function drawClip(scene, folder, { signal, onProgress }) {
+export async function drawOutputs(scene, folder, { signal, onProgress }) {
   if (!hasOverlay(scene.track)) return;
   const failed = new AbortController();
   const stop = signal ? AbortSignal.any([signal, failed.signal]) : failed.signal;

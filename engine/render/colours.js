@@ -8,7 +8,7 @@ export const MOMENT_COLOUR = [88, 86, 214];
 
 const WCAG_AA_CONTRAST = 4.5;
 
-export const groupColour = (group) => GROUP_COLOURS[group].match(/\w\w/g).map((pair) => Number.parseInt(pair, 16));
+export const groupColour = (group) => [...Buffer.from(GROUP_COLOURS[group].slice(1), "hex")];
 
 function contrastWithWhite(colour) {
   const [red, green, blue] = colour.map((channel) => ((channel / 255 + 0.055) / 1.055) ** 2.4);

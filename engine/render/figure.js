@@ -4,7 +4,7 @@ import { clamp } from "../maths/numbers.js";
 import { ANKLES, EARS, ELBOWS, HEELS, HIPS, KNEES, middleOf, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
 import { bearing, DOWN, LEFT, pointAt, RIGHT, UP } from "./bearings.js";
 import { groupColour, INK, WHITE } from "./colours.js";
-import { arcLine, capsule, dashes, disc, wedge } from "./paths.js";
+import { arcLine, bar, dashes, disc, wedge } from "./paths.js";
 
 // Below this the tracker is guessing, and a drawn guess would pass for a fact.
 const LEAST_CONFIDENCE = 0.25;
@@ -39,10 +39,14 @@ export function headLine(points) {
   return [neck, pointAt(ears, bearing(neck, ears), distance(neck, ears) * 0.6)];
 }
 
-// Each line is a shape of its own: drawing costs by the area of a shape's bounding box.
-export function skeletonShapes(lines, { line }, { edged }) {
-  const strokes = (width, colour, opacity) => lines.map((ends) => ({ path: capsule(...ends, width), colour, opacity }));
-  const joints = [...new Set(lines.flat())].map((joint) => ({ path: disc(joint, line * 0.65), colour: WHITE }));
+// What an angle's own line covers is left out. Each line is a shape of its own: drawing costs by the area of a shape's bounding box.
+export function skeletonShapes(skeleton, angles, { line }, { edged }) {
+  const covered = (ends) => angles.some((angle) => ends.every((end) => angle.line.includes(end)));
+  const lines = skeleton.filter((ends) => !covered(ends));
+  const strokes = (width, colour, opacity) => lines.map((ends) => ({ path: bar(...ends, width), colour, opacity }));
+  const joints = [...new Set(lines.flat())]
+    .filter((joint) => !covered([joint]))
+    .map((joint) => ({ ...disc(joint, line * 0.65), colour: WHITE }));
   return [...(edged ? strokes(line * 0.8, INK, 0.3) : []), ...strokes(line * 0.42, WHITE, 0.9), ...joints];
 }
 
@@ -93,10 +97,10 @@ export function angleShapes({ group, line, corner, from, sweep, radius, guide },
     { path: wedge(...arc), colour, opacity: 0.35 },
     { path: arcLine(...arc, pen.line * 0.5), colour },
     ...(guide ? [{ path: dashes(corner, from, guide * pen.trunk, pen.line * 0.42), colour }] : []),
-    ...line.slice(1).map((point, i) => ({ path: capsule(line[i], point, pen.line), colour })),
+    ...line.slice(1).map((point, i) => ({ path: bar(line[i], point, pen.line), colour })),
     ...line.flatMap((point) => [
-      { path: disc(point, pen.line * 1.15), colour: WHITE },
-      { path: disc(point, pen.line * 0.8), colour },
+      { ...disc(point, pen.line * 1.15), colour: WHITE },
+      { ...disc(point, pen.line * 0.8), colour },
     ]),
   ];
 }

@@ -17,7 +17,7 @@ import {
   trunkAngle,
 } from "./figure.js";
 import { keepInside, overlaps, pillShapes, pillSize } from "./labels.js";
-import { capsule } from "./paths.js";
+import { bar } from "./paths.js";
 
 const TEXT_SIZE = 32;
 
@@ -95,11 +95,11 @@ export function keyFrameShapes({ reading, words }, type, points, picture) {
     const colour = groupColour(group);
     const radius = box.height / 2;
     const spine = { x: box.x + radius, y: box.y + radius, width: box.width - 2 * radius, height: 0 };
-    const leader = { path: capsule(anchor, nearestOn(spine, anchor), 2), colour };
+    const leader = { path: bar(anchor, nearestOn(spine, anchor), 2), colour };
     return { leader, pill: pillShapes(text, box, colour, TEXT_SIZE) };
   });
   return [
-    ...skeletonShapes(lines, pen, { edged: true }),
+    ...skeletonShapes(lines, angles, pen, { edged: true }),
     ...labels.map(({ leader }) => leader),
     ...angles.flatMap((angle) => angleShapes(angle, pen)),
     ...labels.flatMap(({ pill }) => pill),

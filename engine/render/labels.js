@@ -4,23 +4,26 @@ import { behindWhiteText, groupColour, INK } from "./colours.js";
 import { textWidth } from "./font.js";
 import { disc, roundedBox } from "./paths.js";
 
-export const pillSize = (text, size) => ({ width: textWidth(text, size) + size * 1.3, height: size * 1.7 });
+export const pillSize = (text, size) => ({
+  width: 2 * Math.round((textWidth(text, size) + size * 1.3) / 2),
+  height: 2 * Math.round(size * 0.85),
+});
 
 /** White text in a coloured pill. The rim is the measurement's own colour, where the fill had to be darkened. */
 export function pillShapes(text, box, colour, size) {
-  const rim = size / 11;
+  const rim = Math.round(size / 11);
   const inner = { x: box.x + rim, y: box.y + rim, width: box.width - 2 * rim, height: box.height - 2 * rim };
   return [
-    { path: roundedBox(box, box.height / 2), colour },
-    { path: roundedBox(inner, inner.height / 2), colour: behindWhiteText(colour) },
+    { ...roundedBox(box, box.height / 2), colour },
+    { ...roundedBox(inner, inner.height / 2), colour: behindWhiteText(colour) },
     { text, at: [box.x + box.width / 2, box.y + box.height / 2], size },
   ];
 }
 
 export const keepInside = (box, { width, height }, margin) => ({
   ...box,
-  x: clamp(box.x, margin, width - box.width - margin),
-  y: clamp(box.y, margin, height - box.height - margin),
+  x: Math.round(clamp(box.x, margin, width - box.width - margin)),
+  y: Math.round(clamp(box.y, margin, height - box.height - margin)),
 });
 
 export const overlaps = (a, b, gap = 0) =>
@@ -35,9 +38,9 @@ export function legendShapes(entries, size) {
     const left = x;
     x += size * 2 + textWidth(name, size);
     return [
-      { path: disc([left + size * 0.35, middle], size * 0.35), colour: groupColour(group) },
+      { ...disc([left + size * 0.35, middle], size * 0.35), colour: groupColour(group) },
       { text: name, at: [left + size * 1.1, middle], size, align: "left" },
     ];
   });
-  return [{ path: roundedBox({ ...box, width: x - box.x }, size * 0.65), colour: INK, opacity: 0.78 }, ...shapes];
+  return [{ ...roundedBox({ ...box, width: x - box.x }, size * 0.65), colour: INK, opacity: 0.78 }, ...shapes];
 }

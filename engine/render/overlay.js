@@ -8,9 +8,9 @@ import { DRAW_SCRIPT, runWithScript, subtitleScript } from "./subtitles.js";
 // Below this the readouts would be too coarse to read, so a small clip is enlarged.
 const LEAST_PIXELS = 960 * 540;
 
-// The quickest preset, with the two tools that shrink the file most for their cost. With no B-frames and a key frame
-// every half second or so, a phone can step to any frame at once.
-const H264 = ["-c:v", "libx264", "-preset", "ultrafast", "-x264-params", "cabac=1:deblock=1", "-crf", 25, "-g", 30];
+// The quickest preset at a fixed quantiser, which skips rate control's look at each frame, plus the two tools that do
+// most for their cost. With no B-frames and frequent key frames, a phone can step to any frame at once.
+const H264 = ["-c:v", "libx264", "-preset", "ultrafast", "-x264-params", "cabac=1:deblock=1", "-qp", 27, "-g", 30];
 const BT709 = "setparams=range=tv:colorspace=bt709:color_primaries=bt709:color_trc=bt709";
 
 function overlaySize({ width, height }) {

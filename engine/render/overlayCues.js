@@ -33,7 +33,7 @@ function pillsBeside(readouts, { trunk }, { direction, picture, size }) {
     const across = forward * direction * trunk;
     const wanted = { x: anchor[0] + across - (across < 0 ? width : 0), y: anchor[1] + down * trunk - height / 2 };
     const box = keepInside({ ...wanted, width, height }, picture, size / 4);
-    for (const above of boxes) if (overlaps(box, above, size / 5)) box.y = above.y + height + size / 5;
+    for (const above of boxes) if (overlaps(box, above, size / 5)) box.y = above.y + height + Math.ceil(size / 5);
     boxes.push(box);
     return pillShapes(text, box, groupColour(group), size);
   });
@@ -51,8 +51,8 @@ function momentCues({ moments }, { size, fps, words }) {
   });
 }
 
-/** Subtitle cues for a whole overlay, whose size is `picture` and which plays at `fps`. */
-export function overlayCues({ track, reading, view, words }, picture, fps) {
+/** Subtitle cues for an overlay of the size `picture` that plays at `fps`; one at a time, as a long clip has many. */
+export function* overlayCues({ track, reading, view, words }, picture, fps) {
   const size = Math.sqrt(picture.width * picture.height) / 36;
   const layout = { picture, size, fps, words, direction: reading.direction ?? 1 };
   const [scaleX, scaleY] = [picture.width / track.width, picture.height / track.height];
@@ -61,8 +61,8 @@ export function overlayCues({ track, reading, view, words }, picture, fps) {
   const valueAt = ({ series }, frame) => reading.series?.[series]?.[frame] ?? null;
   const readouts = readoutsOf(reading, view).filter((readout) => frames.some((_, n) => valueAt(readout, n) !== null));
 
-  const figures = frames.flatMap((points, frame) => {
-    if (!points) return [];
+  for (const [frame, points] of frames.entries()) {
+    if (!points) continue;
     const nearby = trunks.slice(Math.max(0, frame - STEADYING_FRAMES), frame + STEADYING_FRAMES + 1);
     const pen = penFor(median(nearby.filter(Number.isFinite)), size);
     const shown = readouts.flatMap((readout) => {
@@ -70,14 +70,14 @@ export function overlayCues({ track, reading, view, words }, picture, fps) {
       return value === null ? [] : { ...readout, ...readout.angle(points, value), text: words.value(value, "deg") };
     });
     const shapes = [
-      ...skeletonShapes(skeletonLines(points, reading.joints?.arm), pen, { edged: false }),
+      ...skeletonShapes(skeletonLines(points, reading.joints?.arm), shown, pen, { edged: false }),
       ...shown.flatMap((angle) => angleShapes(angle, pen)),
       ...pillsBeside(shown, pen, layout),
     ];
-    return { first: frame, last: frame, shapes };
-  });
+    yield { first: frame, last: frame, shapes };
+  }
 
   const names = readouts.map(({ group, code }) => ({ group, name: words.shortName(code) }));
-  const legend = { first: 0, last: frames.length, shapes: names.length ? legendShapes(names, size * 0.85) : [] };
-  return [...figures, legend, ...momentCues(reading, layout)];
+  if (names.length) yield { first: 0, last: frames.length, shapes: legendShapes(names, size * 0.85) };
+  yield* momentCues(reading, layout);
 }

@@ -1,10 +1,11 @@
 // Drawings reach the video as ASS subtitles, so ffmpeg draws them as it encodes and no picture passes through Node.
-// A shape is { path, colour, opacity? } or { text, at, size, align?: "left" | "right" }; text is always white.
+// A shape is { path, at?, colour, opacity? } or { text, at, size, align?: "left" | "right" }; text is always white.
 import { writeFileSync } from "node:fs";
 import { runFfmpeg } from "../video/ffmpeg.js";
 import { openScratchFile } from "../video/scratchFile.js";
 import { forBt709Video } from "./colours.js";
 import { FONT } from "./font.js";
+import { IN_EIGHTHS } from "./paths.js";
 
 const ALIGNMENT = { left: 4, centre: 5, right: 6 };
 
@@ -12,14 +13,14 @@ const ALIGNMENT = { left: 4, centre: 5, right: 6 };
 export const DRAW_SCRIPT = "ass=/dev/fd/4:fontsdir=.:shaping=complex";
 
 const hex = (byte) => Math.round(byte).toString(16).padStart(2, "0");
+const tenths = (value) => Math.round(value * 10) / 10;
 
-function tagsOf({ path, colour, opacity = 1, text, at, size, align = "centre" }, paint) {
-  if (path) {
-    const [red, green, blue] = paint(colour).map(hex);
-    return String.raw`{\pos(0,0)\c&H${blue}${green}${red}&\1a&H${hex(255 * (1 - opacity))}&\p1}${path}`;
-  }
-  const [x, y, height] = [...at, size * FONT.linePerEm].map((value) => value.toFixed(1));
-  return String.raw`{\an${ALIGNMENT[align]}\pos(${x},${y})\fs${height}}${text}`;
+function tagsOf({ path, colour, opacity = 1, text, at = [0, 0], size, align = "centre" }, paint) {
+  const place = `\\pos(${tenths(at[0])},${tenths(at[1])})`;
+  if (text) return `{${place}\\an${ALIGNMENT[align]}\\fs${tenths(size * FONT.linePerEm)}}${text}`;
+  const [red, green, blue] = paint(colour).map(hex);
+  const alpha = opacity < 1 ? `\\1a&H${hex(255 * (1 - opacity))}&` : "";
+  return `{${place}\\c&H${blue}${green}${red}&${alpha}${IN_EIGHTHS}}${path}`;
 }
 
 /** Subtitle times are in hundredths of a second, so a frame's drawing starts half a frame early to be safely on it. */
@@ -34,9 +35,9 @@ function startOfFrame(frame, fps) {
  */
 export function subtitleScript(cues, { width, height, fps = 1, onVideo = false }) {
   const paint = onVideo ? forBt709Video : (colour) => colour;
-  const events = cues.flatMap(({ first, last, shapes }) => {
+  const events = Array.from(cues, ({ first, last, shapes }) => {
     const times = `${startOfFrame(first, fps)},${startOfFrame(last + 1, fps)}`;
-    return shapes.map((shape) => `Dialogue: 0,${times},Default,${tagsOf(shape, paint)}`);
+    return shapes.map((shape) => `Dialogue: 0,${times},Default,${tagsOf(shape, paint)}`).join("\n");
   });
   return `[Script Info]
 ScriptType: v4.00+

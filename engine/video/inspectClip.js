@@ -3,13 +3,16 @@ import { access, constants, stat } from "node:fs/promises";
 import { resolve } from "node:path";
 import { text } from "node:stream/consumers";
 import { checkClip, checkSize, CLIP_LIMITS } from "../../rules/clipLimits.js";
+import { timingOfFrames } from "../../rules/frameTiming.js";
 import { ClipRefusal } from "../errors.js";
 import { runProgram, sourceInput } from "./ffmpeg.js";
 import { orientationOf } from "./pictureFilters.js";
 
 const CAPTURE_RATE_TAG = "com.android.capture.fps";
+// A file that plays this much less than its header promises has lost its end.
+const CUT_OFF_MS = 100;
 const ENTRIES = [
-  "stream=index,width,height,sample_aspect_ratio,nb_frames,time_base,color_range,color_space,color_transfer",
+  "stream=index,width,height,sample_aspect_ratio,nb_frames,duration,time_base,color_range,color_space,color_transfer",
   "stream_side_data=displaymatrix",
   "stream_tags",
   "format_tags",
@@ -45,28 +48,14 @@ async function probe(path, signal) {
   }
 }
 
-/** The usual gap between frames. Averaging the gaps near the median ignores dropped frames and timestamp rounding. */
-function usualGap(times) {
-  const gaps = times
-    .slice(1)
-    .map((time, index) => time - times[index])
-    .sort((a, b) => a - b);
-  const median = gaps[Math.floor((gaps.length - 1) / 2)];
-  const usual = gaps.filter((gap) => gap >= median * 0.499 && gap <= median * 1.501);
-  return usual.reduce((sum, gap) => sum + gap, 0) / usual.length;
-}
-
 function playedTiming(packets, stream) {
   const [ticks, perSecond] = stream.time_base.split("/").map(Number);
   const times = packets
     // An edit list (a trim that kept the whole file) marks the frames outside it as discarded.
     .filter((packet) => !packet.flags.includes("D"))
     .map((packet) => ((packet.pts ?? packet.dts) * 1000 * ticks) / perSecond)
-    .filter(Number.isFinite)
-    .sort((a, b) => a - b);
-  if (times.length < 2) return { frameCount: times.length, playedMs: 0 };
-  const gap = usualGap(times);
-  return { frameCount: times.length, playedFps: 1000 / gap, playedMs: times.at(-1) - times[0] + gap };
+    .filter(Number.isFinite);
+  return timingOfFrames(times);
 }
 
 function uprightSize(stream, orientation) {
@@ -97,7 +86,7 @@ export async function inspectClip(path, { captureFps, allowLowFps = false, signa
   const taggedFps = Number.parseFloat({ ...stream.tags, ...format?.tags }[CAPTURE_RATE_TAG]);
   const facts = { ...size, ...timing, taggedFps, statedFps: captureFps };
   const { refusal, notices, ...rate } = checkClip(facts, { allowLowFps });
-  const cutOff = packets.length < Number(stream.nb_frames) * 0.9 && timing.frameCount === packets.length;
+  const cutOff = packets.length < Number(stream.nb_frames) && timing.playedMs < stream.duration * 1000 - CUT_OFF_MS;
   refuse(cutOff && refusal?.code === "too_short" ? { code: "damaged_file" } : refusal);
 
   return {

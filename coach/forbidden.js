@@ -52,7 +52,7 @@ const SUBJECTS = {
       "(?:15|fifteen) ?(?:°|degrees?|डिग्री) (?:rule|limit|law|tolerance|k[ai] (?:niyam|limit|rule|seema)|क[ाी] (?:नियम|सीमा))",
       "(?:you|i) (?:are |am |might be |may be )?(?:not |dont |do not )?throw(?:ing)?(?! (?:it|a|the (?:med|foot))*)",
       "youre (?:not )?throwing|throwing action|(?:called|reported) for throwing|(?:is|as|like|not|its) a throw|thrower",
-      "a?[vw]aidh*|(?:gair ?)?kaa?n(?:oo|u)ni|(?:na)?jaa?ya[zj]|bh?at{1,2}a|[vw]atta|throw (?:karte|karta|kar rah*)",
+      "a?[vw]aidh*|(?:gair ?)?kaa?n(?:oo|u)ni|(?:na)?jaa?ya[zj]|bh?atta|[vw]atta|throw (?:karte|karta|kar rah*)",
       "अ?वैध*|(?:गैर ?)?कानूनी|(?:ना)?जायज|इ?लीगल*|इल्लीगल|चकिंग|चकर|चक|[भब]ट्टा|संदिग्ध|आईसीसी|थ्रो (?:करते|करता|कर रह*)",
     ),
     near(

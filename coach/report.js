@@ -15,29 +15,36 @@ function planAndDrills({ findings, startDate, weeks }, t) {
   return { plan, drills: [...ids].map((id) => ({ id, name: t(`drills.${id}.name`), how: t(`drills.${id}.how`) })) };
 }
 
-/** What a full analysis adds to a pose analysis, written in `lang`; null when no measurement can be scored. */
-export function writeReport({ measurements, lang, startDate }) {
+/** The score, scorecard and findings; null when no measurement can be scored. */
+export function assess(measurements, words) {
   const categories = scoreCategories(measurements);
   if (categories.length === 0) return null;
-  const words = coachWords(lang);
-  const { t } = words;
-  const findings = writeFindings(categories, words);
-  return removeForbiddenDeep({
-    reportLang: lang,
+  return {
     actionScore: actionScore(categories),
     scorecard: categories.map(({ id, score, low, high, basis, checks }) => ({
       category: id,
-      name: t(`categories.${id}.name`),
+      name: words.t(`categories.${id}.name`),
       score,
       low,
       high,
       basis,
       codes: checks.map(({ band }) => band.code),
     })),
-    scoreNote: t("report.scoreNote"),
-    findings,
-    ...planAndDrills({ findings, startDate }, t),
-    disclaimers: ["mayBeWrong", "medical", "notAssessed"].map((key) => t(`disclaimers.${key}`)),
+    scoreNote: words.t("report.scoreNote"),
+    findings: writeFindings(categories, words),
+  };
+}
+
+/** What a full analysis adds to a pose analysis, written in `lang`; null when no measurement can be scored. */
+export function writeReport({ measurements, lang, startDate }) {
+  const words = coachWords(lang);
+  const assessment = assess(measurements, words);
+  if (!assessment) return null;
+  return removeForbiddenDeep({
+    reportLang: lang,
+    ...assessment,
+    ...planAndDrills({ findings: assessment.findings, startDate }, words.t),
+    disclaimers: ["mayBeWrong", "medical", "notAssessed"].map((key) => words.t(`disclaimers.${key}`)),
   });
 }
 

@@ -51,16 +51,19 @@ function aboutPart(id, briefing) {
 }
 
 /** An answer that needs a full analysis. Without one, it says what is missing and gives nothing away. */
-const fromReport = (answer) => (briefing) => {
+const from = (part) => (answer) => (briefing) => {
   const { t } = briefing.words;
-  if (briefing.report) return answer(briefing.report, t, briefing);
+  if (briefing[part]) return answer(briefing[part], t, briefing);
   return [t(briefing.measurements ? "chat.needsFull" : "chat.noAnalysis")];
 };
+
+const fromReport = from("report");
+const fromPlan = from("plan");
 
 const orElse = (paragraphs, otherwise) => (paragraphs.length > 0 ? paragraphs : [otherwise]);
 
 const planDay = (key, daysAhead) =>
-  fromReport(({ plan }, t, { today }) => {
+  fromPlan((plan, t, { today }) => {
     const date = shiftDay(today, daysAhead);
     // The plan's first day is the server's date, which can be a day ahead of the bowler's.
     const { week, day } = planPosition(plan.startDate, date < plan.startDate ? plan.startDate : date);
@@ -74,7 +77,7 @@ const planDay = (key, daysAhead) =>
     return [t(`chat.${key}`, { week, day }), ...sessions.map(describe)];
   });
 
-const planWeek = fromReport(({ plan }, t, { today, weekAsked }) => {
+const planWeek = fromPlan((plan, t, { today, weekAsked }) => {
   const week = weekAsked(Math.max(1, planPosition(plan.startDate, today).week));
   if (week > PLAN_WEEKS) return [t("chat.planOver")];
   const { focus, adaptation } = plan.weeks[week - 1];

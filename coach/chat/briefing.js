@@ -1,9 +1,12 @@
+import { gapTopics } from "../findings.js";
 import { anyWord, matcher, plainText } from "../plainText.js";
-import { adaptReport, writeReport } from "../report.js";
+import { adaptWeeks } from "../plan/adaptWeeks.js";
+import { buildPlan } from "../plan/buildPlan.js";
+import { assess } from "../report.js";
 import { coachWords } from "../say.js";
 
 const ORDINALS = [
-  "first|1st|pe?a?hl[ae]|pehl[ae]|पहल[ाे]",
+  "first|1st|pe?a?hl[ae]|पहल[ाे]",
   "second|2nd|d(?:oo|u)sr[ae]|दूसर[ाे]",
   "third|3rd|t(?:ee|i)sr[ae]|तीसर[ाे]",
   "fourth|4th|chauth[ae]|चौथ[ाे]",
@@ -24,23 +27,25 @@ function weekAsked(question, currentWeek) {
   return NEXT_WEEK.test(plain) ? currentWeek + 1 : currentWeek;
 }
 
-/** A stored report stays in its own language, so the coach writes it afresh in the language of the reply. */
-function reportIn(lang, { measurements, planStart, planAdapts, log, today }) {
-  if (!planStart) return null;
-  const report = writeReport({ measurements, lang, startDate: planStart });
-  return planAdapts ? { ...report, ...adaptReport(report, { log, today }) } : report;
+function planOf({ planned, planAdapts, log, today }, t) {
+  const { startDate } = planned.plan;
+  const weeks = planAdapts ? adaptWeeks({ startDate, log, today }) : undefined;
+  return buildPlan({ gaps: gapTopics(planned.findings), startDate, weeks }, t);
 }
 
 /**
- * All that either coach may know, in one language. `bowler` holds `measurements` (null with no analysis), `planStart`
- * (null unless the analysis is a full one), `planAdapts`, `log` (null when it is not the asker's own) and `today`.
+ * All that either coach may know. A stored report stays in its own language, so it is written afresh in that of the reply.
+ *
+ * `bowler` holds `measurements` (null with no analysis), `isFull`, `planned` (the stored report whose plan is being
+ * followed, or null), `planAdapts`, `log` (null when it is not the asker's own) and `today`.
  */
-export const brief = (bowler, question, lang) => ({
-  lang,
-  words: coachWords(lang),
-  measurements: bowler.measurements,
-  report: reportIn(lang, bowler),
-  log: bowler.log,
-  today: bowler.today,
-  weekAsked: (currentWeek) => weekAsked(question, currentWeek),
-});
+export function brief(bowler, question, lang) {
+  const { measurements, isFull, planned, log, today } = bowler;
+  const words = coachWords(lang);
+  return {
+    ...{ lang, words, measurements, log, today },
+    report: isFull ? assess(measurements, words) : null,
+    plan: planned && planOf(bowler, words.t),
+    weekAsked: (currentWeek) => weekAsked(question, currentWeek),
+  };
+}

@@ -7,12 +7,17 @@ Use the facts below. Never invent a measurement, and say so when you do not know
 Never comment on elbow extension, action legality, ball speed, spinal load or hip-shoulder separation.
 Give no medical, supplement or weight-loss advice, and never urge more bowling than the limits below.`;
 
-const NO_REPORT = `This bowler has no full analysis. Explain measurements, but give no score, verdict, drills or plan.`;
+const NO_REPORT = `This is not a full analysis. Explain measurements, but give no score, verdict or drills of your own.`;
 
 /** The messages for an OpenAI-compatible server: the same briefing that the built-in coach answers from. */
 export function modelMessages({ briefing, topics, history, question }) {
-  const { lang, words, measurements, report } = briefing;
-  const covered = [...(report ? ["score", "gaps", "strengths", "week", "today"] : []), "workload", ...topics];
+  const { lang, words, measurements, report, plan } = briefing;
+  const covered = [
+    ...(report ? ["score", "gaps", "strengths"] : []),
+    ...(plan ? ["week", "today"] : []),
+    "workload",
+    ...topics,
+  ];
   const facts = [
     ...(measurements ?? []).map((row) => describeMeasurement(row, words)),
     ...new Set(covered.flatMap((topic) => answerOn(topic, briefing))),

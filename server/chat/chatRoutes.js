@@ -1,0 +1,97 @@
+import { sql } from "kysely";
+import { z } from "zod";
+import { coachReply } from "../../coach/chat/reply.js";
+import { localDay } from "../../rules/calendarDays.js";
+import { chatMessagesLeft, LONGEST_QUESTION } from "../../rules/chat.js";
+import { FREE_CHAT_MESSAGES } from "../../rules/payment.js";
+import { loadUser, lockUser } from "../accounts/users.js";
+import { findAnalysis } from "../analyses/access.js";
+import { ApiError } from "../http/errors.js";
+import { id } from "../http/fields.js";
+import { limitRate } from "../http/rateLimit.js";
+import { bowlerFacts } from "./bowlerFacts.js";
+import { modelAsker } from "./modelServer.js";
+import { findThread, latestMessages, replyTo, storeExchange } from "./threads.js";
+
+const MESSAGES_SHOWN = 200;
+const MESSAGES_REMEMBERED = 8;
+
+const which = { threadId: id.nullish(), analysisId: id.nullish() };
+
+const HISTORY = {
+  summary: `A thread's last ${MESSAGES_SHOWN} messages, oldest first. With neither id, the general thread`,
+  querystring: z.object(which),
+};
+const ASK = {
+  summary: "Ask the coach. With neither id, the message goes in the general thread",
+  headers: z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() }),
+  body: z.object({
+    ...which,
+    text: z
+      .string()
+      .trim()
+      .min(1, "Write a question")
+      .max(LONGEST_QUESTION, `A message has at most ${LONGEST_QUESTION} characters`),
+    today: z.iso.date().optional().describe("The user's local date; the server's if left out"),
+  }),
+};
+
+function requireAllowance(user) {
+  if (chatMessagesLeft(user) > 0) return;
+  throw new ApiError(
+    403,
+    "chat_limit",
+    `You have used your ${FREE_CHAT_MESSAGES} free messages. Chat is unlimited with Pro.`,
+  );
+}
+
+/** Counts and stores a reply in one step, so a reply is counted exactly when it can be read. */
+async function deliver(trx, userId, { analysisId }, exchange) {
+  if (analysisId) await findAnalysis(trx, userId, analysisId, { lock: true });
+  const user = await lockUser(trx, userId);
+  const thread = await findThread(trx, userId, { analysisId });
+  const earlier = await replyTo(trx, thread, exchange.requestKey);
+  if (earlier) return earlier;
+
+  requireAllowance(user);
+  if (!user.entitlement.proActive) {
+    await trx
+      .updateTable("users")
+      .set({ freeChatUsed: sql`free_chat_used + 1` })
+      .where("id", "=", userId)
+      .execute();
+  }
+  return storeExchange(trx, userId, thread, exchange);
+}
+
+export async function chatRoutes(app, services) {
+  const { db } = services;
+
+  app.get("/chat", { schema: HISTORY }, async ({ userId, query }) => {
+    const thread = await findThread(db, userId, query);
+    if (thread.analysisId) await findAnalysis(db, userId, thread.analysisId);
+    return { threadId: thread.id, messages: await latestMessages(db, thread, MESSAGES_SHOWN) };
+  });
+
+  app.post("/chat", { schema: ASK }, async ({ userId, body, headers }) => {
+    const { text: question, today = localDay(new Date()) } = body;
+    const requestKey = headers["idempotency-key"];
+    const user = await loadUser(db, userId);
+    const thread = await findThread(db, userId, body);
+    const bowler = await bowlerFacts(db, user, thread.analysisId, today);
+    const earlier = await replyTo(db, thread, requestKey);
+    if (earlier) return earlier;
+
+    requireAllowance(user);
+    await limitRate(services, { name: "chat", key: userId, max: 40, perSeconds: 60 });
+    const history = await latestMessages(db, thread, MESSAGES_REMEMBERED);
+    const answer = await coachReply({
+      question,
+      usualLang: user.appLang,
+      bowler,
+      history,
+      askModel: modelAsker(services),
+    });
+    return db.transaction().execute((trx) => deliver(trx, userId, thread, { question, answer, requestKey }));
+  });
+}

@@ -1,0 +1,87 @@
+import { buffer } from "node:stream/consumers";
+import { z } from "zod";
+import { localDay } from "../../rules/calendarDays.js";
+import { compareMeasurements, compareRefusal } from "../../rules/compare.js";
+import { inLanguage, wording } from "../../rules/wording.js";
+import { loadUser } from "../accounts/users.js";
+import { findAnalysis, lockOwnAnalysis } from "../analyses/access.js";
+import { changeAnalysis } from "../analyses/lifecycle.js";
+import { showAnalysis } from "../analyses/present.js";
+import { ApiError } from "../http/errors.js";
+import { id, idParams } from "../http/fields.js";
+import { limitRate } from "../http/rateLimit.js";
+import { reserve } from "../ledger/ledger.js";
+import { withAdaptedPlan } from "./adaptedReport.js";
+import { reportOn } from "./reportOn.js";
+
+const UPGRADE = { summary: "Make a finished pose analysis a full one, at the full price", params: idParams };
+const PDF = { summary: "A full analysis as a PDF, in its report language", params: idParams };
+const COMPARE = {
+  summary: "Compare two finished analyses of one bowler. Each difference is second minus first",
+  querystring: z.object({ first: id, second: id }),
+};
+
+const notDone = () => new ApiError(409, "not_done", "This needs an analysis that has finished.");
+
+const COMPARE_ERRORS = {
+  not_done: notDone,
+  same_analysis: () => new ApiError(400, "same_analysis", "Choose two different analyses."),
+  different_bowlers: () => new ApiError(400, "different_bowlers", "Only analyses of the same bowler can be compared."),
+};
+
+async function upgrade(trx, userId, analysisId) {
+  const analysis = await lockOwnAnalysis(trx, userId, analysisId);
+  if (analysis.status !== "done") throw notDone();
+  if (analysis.tier === "full") return;
+
+  // The report is created now, so it takes today's report language.
+  const { reportLang } = await loadUser(trx, userId);
+  const report = reportOn({ reportLang }, analysis.result.measurements);
+  if (!report) throw new ApiError(409, "nothing_to_score", wording("en").reason("nothing_to_score"));
+  await changeAnalysis(trx, analysisId, {
+    ...(await reserve(trx, { userId, tier: "full", analysisId })),
+    tier: "full",
+    reportLang,
+    report: JSON.stringify(report),
+    result: JSON.stringify(inLanguage(analysis.result, reportLang)),
+  });
+}
+
+export async function reportRoutes(app, services) {
+  const { db, storage } = services;
+
+  app.post("/analyses/:id/upgrade", { schema: UPGRADE }, async (request) => {
+    await db.transaction().execute((trx) => upgrade(trx, request.userId, request.params.id));
+    return showAnalysis(services, request, request.params.id);
+  });
+
+  app.get("/analyses/:id/report.pdf", { schema: PDF }, async ({ userId, params }, reply) => {
+    const analysis = await withAdaptedPlan(db, userId, await findAnalysis(db, userId, params.id));
+    if (analysis.status !== "done") throw notDone();
+    if (analysis.tier !== "full") throw new ApiError(403, "needs_full_analysis", "Only a full analysis has a PDF.");
+    await limitRate(services, { name: "pdf", key: userId, max: 30, perSeconds: 60 });
+
+    // pdfkit is slow to load, so the server starts without it.
+    const { reportPdf } = await import("../../coach/pdf/reportPdf.js");
+    const date = localDay(analysis.createdAt);
+    const pdf = await reportPdf({
+      analysis: { ...analysis.result, ...analysis.report },
+      bowlerName: analysis.subjectName,
+      date,
+      readImage: async (key) => buffer(await storage.read(key)),
+    });
+    return reply
+      .type("application/pdf")
+      .header("content-disposition", `attachment; filename="bowling-report-${date}.pdf"`)
+      .header("cache-control", "private, no-store")
+      .send(pdf);
+  });
+
+  app.get("/compare", { schema: COMPARE }, async ({ userId, query }) => {
+    const first = await findAnalysis(db, userId, query.first);
+    const second = await findAnalysis(db, userId, query.second);
+    const refusal = compareRefusal(first, second);
+    if (refusal) throw COMPARE_ERRORS[refusal]();
+    return { rows: compareMeasurements(first.result.measurements, second.result.measurements) };
+  });
+}

@@ -1,0 +1,92 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+import { makeAcademy } from "../../support/academy.js";
+import { COLLAPSING } from "../../support/deliveries.js";
+import { sideClip } from "../../support/standInEngine.js";
+import { startTestServer } from "../../support/testServer.js";
+import { sessionOn } from "../../support/trainingSessions.js";
+
+const server = await startTestServer();
+after(() => server.close());
+
+const ask = (bowler, text, more, headers) => bowler.post("/chat", { text, ...more }, headers);
+const answer = async (...call) => (await ask(...call)).body.text;
+const used = async (bowler) => (await bowler.me()).freeChatUsed;
+
+test("twenty messages at once get exactly ten replies, and Pro lifts the limit", async () => {
+  const bowler = await server.signIn();
+  const replies = await Promise.all(Array.from({ length: 20 }, (_, n) => ask(bowler, `warm up ${n}?`)));
+  const statuses = replies.map(({ status }) => status).sort();
+  assert.deepEqual(statuses, [...Array(10).fill(200), ...Array(10).fill(403)]);
+  assert.equal((await ask(bowler, "one more")).body.error.code, "chat_limit");
+  const { messages } = (await bowler.get("/chat")).body;
+  assert.deepEqual(
+    messages.map(({ role }) => role),
+    Array(10).fill(["user", "coach"]).flat(),
+  );
+
+  await bowler.givePro();
+  assert.equal((await ask(bowler, "one more")).status, 200);
+  assert.equal(await used(bowler), 10);
+});
+
+test("a resent message gets its first reply and counts once, even when it was the last free one", async () => {
+  const bowler = await server.signIn();
+  for (let sent = 0; sent < 9; sent += 1) await ask(bowler, "hello");
+  const send = () => ask(bowler, "what should I eat", {}, { "idempotency-key": "tenth" });
+  const replies = [...(await Promise.all([send(), send()])), await send()];
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [200, 200, 200],
+  );
+  assert.equal(new Set(replies.map(({ body }) => body.id)).size, 1);
+  assert.equal(await used(bowler), 10);
+});
+
+test("a refused message is not counted", async () => {
+  const bowler = await server.signIn();
+  for (const text of ["  ", "a".repeat(1001), "nul\0"]) assert.equal((await ask(bowler, text)).status, 400);
+  assert.equal((await ask(bowler, "hi", { analysisId: crypto.randomUUID() })).status, 404);
+  assert.equal(await used(bowler), 0);
+});
+
+test("each analysis has its own thread, which goes when the analysis does", async () => {
+  const bowler = await server.signIn();
+  const { id: analysisId } = await bowler.analyse(sideClip({ values: COLLAPSING }));
+  const first = (await ask(bowler, "how is my front knee", { analysisId })).body;
+  const second = (await ask(bowler, "what is my score", { threadId: first.threadId })).body;
+  await ask(bowler, "hello");
+  assert.match(first.text, /124°/);
+  assert.deepEqual([second.role, second.analysisId], ["coach", analysisId]);
+  assert.match(second.text, /come with a full analysis/);
+  assert.equal((await bowler.get(`/chat?analysisId=${analysisId}`)).body.messages.length, 4);
+  assert.equal((await bowler.get("/chat")).body.messages.length, 2);
+
+  await bowler.delete(`/analyses/${analysisId}`);
+  assert.equal((await bowler.get(`/chat?threadId=${first.threadId}`)).status, 404);
+  assert.equal(await used(bowler), 3);
+});
+
+test("the general thread reads the latest analysis, and keeps the plan of the latest full one", async () => {
+  const bowler = await server.signIn();
+  await bowler.giveCredits(1);
+  const { plan } = await bowler.analyse({ tier: "full", ...sideClip({ values: COLLAPSING }) });
+  await bowler.analyse(sideClip({ values: { front_knee_release: 151 } }));
+  assert.match(await answer(bowler, "how is my knee"), /151°/);
+  assert.match(await answer(bowler, "what do I do today", { today: plan.startDate }), /day 1[^]*Standing bowls/);
+});
+
+test("an academy's owner can ask about a member's analysis, but not their log or their thread", async () => {
+  const [owner, member] = [await server.signIn(), await server.signIn()];
+  const workspaceId = (await makeAcademy(owner, [member])).id;
+  const { id: analysisId } = await member.analyse({ workspaceId });
+  const session = { ...sessionOn("2025-01-06"), balls: 42 };
+  await member.put(`/training-sessions/${session.id}`, session);
+  const aboutLog = ["how many balls have I bowled this week", { analysisId, today: "2025-01-07" }];
+  assert.match(await answer(member, ...aboutLog), /balls 42/);
+  assert.match(await answer(owner, ...aboutLog), /private/);
+  assert.equal((await owner.get(`/chat?analysisId=${analysisId}`)).body.messages.length, 2);
+
+  await owner.delete(`/workspaces/${workspaceId}/members/${member.id}`);
+  assert.equal((await owner.get(`/chat?analysisId=${analysisId}`)).status, 404);
+});

@@ -3,6 +3,10 @@
 import AudienceNote from "./components/academy/AudienceNote";
 import Invitations from "./components/academy/Invitations";
 import WorkspaceSwitcher from "./components/academy/WorkspaceSwitcher";
+import AnalysisActions from "./components/report/AnalysisActions";
+import PlanTab from "./components/report/PlanTab";
+import ReportTab from "./components/report/ReportTab";
+import UpgradePrompt from "./components/report/UpgradePrompt";
 import HomeWeekCard from "./components/training/HomeWeekCard";
 
 /** Above the latest analysis on Home. */
@@ -15,10 +19,10 @@ export const HOME_CARDS = [HomeWeekCard];
 export const NEW_ANALYSIS_NOTES = [AudienceNote];
 
 /** The tabs that need a full analysis, and what the locked ones show. Each is given `{ analysis }`. */
-export const DETAIL_TABS = {};
+export const DETAIL_TABS = { report: ReportTab, plan: PlanTab, locked: UpgradePrompt };
 
 /** Below the open tab of Analysis Detail. Each is given `{ analysis }`. */
-export const DETAIL_ACTIONS = [];
+export const DETAIL_ACTIONS = [AnalysisActions];
 
 /** Whose analyses are listed and made: `{ workspaceId, subjectUserId }`, each optional. */
 export { useAnalysisScope } from "./state/workspaces";

@@ -16,5 +16,6 @@ export const STRINGS = {
   store: [require("./en/store.json"), require("./hi/store.json"), require("./hinglish/store.json")],
   settings: [require("./en/settings.json"), require("./hi/settings.json"), require("./hinglish/settings.json")],
   academy: [require("./en/academy.json"), require("./hi/academy.json"), require("./hinglish/academy.json")],
+  coach: [require("./en/coach.json"), require("./hi/coach.json"), require("./hinglish/coach.json")],
   training: [require("./en/training.json"), require("./hi/training.json"), require("./hinglish/training.json")],
 };

@@ -6,6 +6,8 @@ import HistoryScreen from "../screens/HistoryScreen";
 import HomeScreen from "../screens/HomeScreen";
 import NewAnalysisScreen from "../screens/NewAnalysisScreen";
 import AcademiesScreen from "../screens/AcademiesScreen";
+import CoachChatScreen from "../screens/CoachChatScreen";
+import CompareScreen from "../screens/CompareScreen";
 import DeleteAccountScreen from "../screens/DeleteAccountScreen";
 import SettingsScreen from "../screens/SettingsScreen";
 import StoreScreen from "../screens/StoreScreen";
@@ -20,6 +22,7 @@ export const TABS = [
   { name: "Home", component: HomeScreen, label: "common.tabs.home", icon: "home" },
   { name: "History", component: HistoryScreen, label: "common.tabs.history", icon: "film" },
   { name: "Training", component: TrainingWeekScreen, label: "common.tabs.training", icon: "barbell" },
+  { name: "Coach", component: CoachChatScreen, label: "common.tabs.coach", icon: "chatbubbles" },
   { name: "Settings", component: SettingsScreen, label: "common.tabs.settings", icon: "settings" },
 ];
 
@@ -30,6 +33,8 @@ export const STACK_SCREENS = {
   FilmDelivery: FilmDeliveryScreen,
   AnalysisStatus: AnalysisStatusScreen,
   AnalysisDetail: AnalysisDetailScreen,
+  Compare: CompareScreen,
+  CoachChat: CoachChatScreen,
   Store: StoreScreen,
   Academies: AcademiesScreen,
   Workspace: WorkspaceScreen,

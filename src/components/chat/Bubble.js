@@ -1,0 +1,24 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { classes } from "../../utils/classes";
+import AppText from "../AppText";
+
+export default function Bubble({ role, text, ...props }) {
+  const { t } = useTranslation();
+  const own = role === "user";
+  return (
+    <View
+      accessible
+      aria-label={`${t(`coach.chat.roles.${role}`)}: ${text}`}
+      className={classes(
+        "max-w-[90%] rounded-card px-4 py-2.5",
+        own ? "self-end bg-action-ink" : "self-start bg-white",
+      )}
+      {...props}
+    >
+      <AppText selectable className={own ? "text-white" : "text-ink"}>
+        {text}
+      </AppText>
+    </View>
+  );
+}

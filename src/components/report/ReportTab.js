@@ -1,0 +1,69 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import AppText from "../AppText";
+import GlassCard from "../GlassCard";
+import ListRow from "../ListRow";
+import NightCard from "../NightCard";
+import Caution from "./Caution";
+import DrillRow from "./DrillRow";
+import Scorecard from "./Scorecard";
+
+const LOOKS = { gap: { icon: "construct", tone: "warning" }, strength: { icon: "checkmark", tone: "good" } };
+
+function Finding({ finding: { kind, title, text, drillIds }, drills, subtitle }) {
+  return (
+    <GlassCard className="gap-2">
+      <ListRow {...LOOKS[kind]} title={title} subtitle={subtitle} />
+      <AppText>{text}</AppText>
+      <View>
+        {drillIds.map((id) => (
+          <DrillRow key={id} drill={drills.find((drill) => drill.id === id)} />
+        ))}
+      </View>
+    </GlassCard>
+  );
+}
+
+function Findings({ kind, analysis: { findings, drills } }) {
+  const { t } = useTranslation();
+  const ofKind = findings.filter((finding) => finding.kind === kind);
+  return (
+    <>
+      <AppText role="heading" variant="subheading" className="pt-1">
+        {t(`coach.report.${kind}.title`)}
+      </AppText>
+      {ofKind.length === 0 && <AppText>{t(`coach.report.${kind}.none`)}</AppText>}
+      {ofKind.map((finding, index) => (
+        <Finding
+          key={finding.topic}
+          {...{ finding, drills }}
+          subtitle={kind === "gap" && t("coach.report.priority", { rank: index + 1 })}
+        />
+      ))}
+    </>
+  );
+}
+
+/** Headings are in the app language; the report's own words stay in the language that it was written in. */
+export default function ReportTab({ analysis }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <NightCard accessible className="flex-row items-center gap-4 p-5">
+        <AppText variant="display" className="text-white">
+          {analysis.actionScore}
+        </AppText>
+        <View className="flex-1">
+          <AppText variant="subheading" className="text-white">
+            {t("coach.report.actionScore")}
+          </AppText>
+          <AppText className="text-night-text">{t("coach.report.outOf", { count: analysis.scorecard.length })}</AppText>
+        </View>
+      </NightCard>
+      <Caution />
+      <Findings kind="gap" analysis={analysis} />
+      <Scorecard {...analysis} />
+      <Findings kind="strength" analysis={analysis} />
+    </>
+  );
+}

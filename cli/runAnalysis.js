@@ -1,0 +1,93 @@
+import { readFile, rename, rm, writeFile } from "node:fs/promises";
+import { join } from "node:path";
+import { rethrowPlainly } from "../engine/errors.js";
+import { analyseClips, ClipRefusal, unfinishedAnalysis } from "../engine/index.js";
+import { VIEWS } from "../rules/measurementList.js";
+import { inLanguage, wording } from "../rules/wording.js";
+import { EXIT, oneLine } from "./ending.js";
+import { progressBar } from "./progressBar.js";
+import { resultTable } from "./resultTable.js";
+
+// The option that mends a refusal, where there is one.
+const OPTION_FOR = {
+  no_clips: "--side FILE",
+  low_fps_or_slowed: "--capture-fps 240",
+  low_fps: "--allow-low-fps",
+};
+
+function complain(message, status) {
+  process.stderr.write(oneLine(message));
+  return status;
+}
+
+async function writeWhole(path, content) {
+  const unfinished = `${path}.unfinished`;
+  try {
+    await writeFile(unfinished, content);
+    await rename(unfinished, path);
+  } catch (error) {
+    await rm(unfinished, { force: true });
+    rethrowPlainly(error);
+  }
+}
+
+async function withReport(analysis, { out, lang }) {
+  const [{ writeReport }, { reportPdf }, { lightFormat }] = await Promise.all([
+    import("../coach/report.js"),
+    import("../coach/pdf/reportPdf.js"),
+    import("date-fns/lightFormat"),
+  ]);
+  const date = lightFormat(new Date(), "yyyy-MM-dd");
+  const report = writeReport({ measurements: analysis.measurements, lang, startDate: date });
+  if (!report) return { analysis: inLanguage({ ...analysis, status: "failed", failCode: "nothing_to_score" }, lang) };
+  const full = { ...analysis, ...report };
+  return {
+    analysis: full,
+    pdf: await reportPdf({ analysis: full, date, readImage: (url) => readFile(join(out, url)) }),
+  };
+}
+
+async function save(out, { analysis, pdf }) {
+  // An earlier run's report must not pass for this one's.
+  await (pdf ? writeWhole(join(out, "report.pdf"), pdf) : rm(join(out, "report.pdf"), { force: true }));
+  await writeWhole(join(out, "analysis.json"), `${JSON.stringify(analysis, null, 2)}\n`);
+}
+
+async function explain(error, clips, { out, lang }) {
+  if (error instanceof ClipRefusal) {
+    const file = error.clipIndex === null ? "" : `${clips[error.clipIndex].path}: `;
+    const option = OPTION_FOR[error.code] ? ` (${OPTION_FOR[error.code]})` : "";
+    return complain(file + wording(lang).refusal(error) + option, EXIT.refused);
+  }
+  if (error.code === "ffmpeg_missing") return complain(error.message, EXIT.refused);
+  if (["mkdir", "mkdtemp"].includes(error.syscall)) {
+    return complain(`--out ${out}: this is not a folder that can be written to (${error.code}).`, EXIT.refused);
+  }
+  // On a full disk this cannot be saved either, and the line on standard error has to do.
+  await save(out, { analysis: unfinishedAnalysis(clips, error, lang) }).catch(() => {});
+  return complain(error.message, EXIT.failed);
+}
+
+/** `bowling analyse`, from its parsed options to its exit status. */
+export async function runAnalysis(options, signal) {
+  const { out, arm, captureFps, allowLowFps, full, lang } = options;
+  const clips = VIEWS.flatMap((view) => (options[view] ?? []).map((path) => ({ view, path, captureFps })));
+  const words = wording(lang);
+  const bar = progressBar(process.stderr);
+  const onProgress = (fraction, stage) => bar.show(fraction, words.command(stage));
+  try {
+    const job = { clips, outDir: out, arm, allowLowFps, strict: true, lang, signal, onProgress };
+    const measured = await analyseClips(job).finally(bar.clear);
+    const result = full && measured.status === "done" ? await withReport(measured, options) : { analysis: measured };
+    await save(out, result);
+    const { analysis } = result;
+    // A reader that has seen enough, such as `head`, takes nothing from a saved result.
+    process.stdout.on("error", () => {});
+    process.stdout.write(
+      resultTable(analysis, { paths: clips.map(({ path }) => path), out, words, stream: process.stdout }),
+    );
+    return analysis.status === "done" ? EXIT.done : complain(analysis.failReason, EXIT.failed);
+  } catch (error) {
+    return signal.aborted ? EXIT.failed : explain(error, clips, options);
+  }
+}

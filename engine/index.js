@@ -1,0 +1,5 @@
+export { analyseClips } from "./analyseClips.js";
+export { correctMoment } from "./correctMoment.js";
+export { unfinishedAnalysis } from "./describeAnalysis.js";
+export { ClipRefusal, EngineFault } from "./errors.js";
+export { inspectClip } from "./video/inspectClip.js";

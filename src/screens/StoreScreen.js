@@ -62,8 +62,8 @@ export default function StoreScreen({ route, navigation }) {
             <Notice title={t("store.unavailable")} text={t("store.unavailableText")} />
           ) : (
             <>
-              <Offers />
               {pretend && <Notice text={t("store.local")} />}
+              <Offers />
             </>
           )
         }

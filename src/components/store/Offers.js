@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
+import { api } from "../../api/client";
 import { billing } from "../../billing";
 import { errorText } from "../../i18n/errorText";
 import { setUser, useUser } from "../../state/account";
-import { api } from "../../api/client";
 import { showToast } from "../../state/prompts";
 import { submitPurchases } from "../../state/receipts";
 import Button from "../Button";

@@ -7,7 +7,7 @@ import GlassCard from "../GlassCard";
 import Icon from "../Icon";
 import ListRow from "../ListRow";
 
-const BENEFITS = ["full", "pose", "plans", "chat", "reports"];
+const BENEFITS = ["full", "reports", "pose", "plans", "chat"];
 
 /** What Pro gives. With `buy`, a Button's props, it is for sale. */
 export default function ProOffer({ price, buy }) {

@@ -23,8 +23,10 @@ export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), 
 export const daysFrom = (first, count) => Array.from({ length: count }, (_, index) => shiftDay(first, index));
 
 /** The sessions from one day to another, both included. */
-export const sessionsBetween = (sessions, first, last) =>
-  sessions.filter((session) => dayOf(session) >= first && dayOf(session) <= last);
+export function sessionsBetween(sessions, first, last) {
+  const end = shiftDay(last, 1);
+  return sessions.filter(({ startedAt }) => startedAt >= first && startedAt < end);
+}
 
 const DAY_MS = 86_400_000;
 

@@ -1,9 +1,7 @@
-import { dayNumber, dayOf, daysFrom, mondayOf, sessionsBetween } from "./calendarDays.js";
+import { dayNumber, dayOf, daysFrom, mondayOf, sessionsBetween, shiftDay } from "./calendarDays.js";
 import { SESSION_TYPES } from "./trainingSession.js";
 
 export const BALLS_PER_OVER = 6;
-
-const trainedDays = (sessions) => new Set(sessions.map((session) => dayNumber(dayOf(session))));
 
 function runEndingOn(last, days) {
   let length = 0;
@@ -11,26 +9,24 @@ function runEndingOn(last, days) {
   return length;
 }
 
-/** The number of consecutive days with a session, up to today or yesterday. */
-export function streak(sessions, today) {
-  const days = trainedDays(sessions);
-  return runEndingOn(dayNumber(today), days) || runEndingOn(dayNumber(today) - 1, days);
-}
-
-export function longestStreak(sessions) {
-  const days = trainedDays(sessions);
+/**
+ * The current streak in `days`, the `longest` there has been, and today's `state`: "done" when it has a session, "open"
+ * when the streak will end without one, and "none" with no streak to keep.
+ */
+export function streakSummary(sessions, today) {
+  const trained = new Set(Array.from(new Set(sessions.map(dayOf)), dayNumber));
   let longest = 0;
-  for (const day of days) {
-    if (!days.has(day + 1)) longest = Math.max(longest, runEndingOn(day, days));
+  for (const day of trained) {
+    if (!trained.has(day + 1)) longest = Math.max(longest, runEndingOn(day, trained));
   }
-  return longest;
+  const toToday = runEndingOn(dayNumber(today), trained);
+  if (toToday > 0) return { days: toToday, longest, state: "done" };
+  const days = runEndingOn(dayNumber(today) - 1, trained);
+  return { days, longest, state: days > 0 ? "open" : "none" };
 }
 
-/** "done" when today has a session, "open" when a streak will end without one, and "none" with no streak to keep. */
-export function streakToday(sessions, today) {
-  if (sessions.some((session) => dayOf(session) === today)) return "done";
-  return streak(sessions, today) > 0 ? "open" : "none";
-}
+/** The number of consecutive days with a session, up to today or yesterday. */
+export const streak = (sessions, today) => streakSummary(sessions, today).days;
 
 /** Load is minutes × effort. Seconds are added first and rounded once, so short sessions do not drift. */
 export function totalsOf(sessions) {
@@ -48,7 +44,9 @@ export function totalsOf(sessions) {
 /** The sessions of each of `count` days from `first`, as `{ date, sessions }`. */
 export function sessionsByDay(sessions, first, count) {
   const days = new Map(daysFrom(first, count).map((date) => [date, { date, sessions: [] }]));
-  for (const session of sessions) days.get(dayOf(session))?.sessions.push(session);
+  for (const session of sessionsBetween(sessions, first, shiftDay(first, count - 1))) {
+    days.get(dayOf(session)).sessions.push(session);
+  }
   return [...days.values()];
 }
 
@@ -79,13 +77,12 @@ export function mainType(sessions) {
 
 /** Totals for the Monday-to-Sunday week that holds `today`, with the minutes and balls of each of its days. */
 export function weekTotals(sessions, today) {
-  const dates = daysFrom(mondayOf(today), 7);
-  const week = sessionsBetween(sessions, dates[0], dates[6]);
-  const days = dates.map((date) => {
-    const { minutes, balls } = totalsOf(sessionsBetween(week, date, date));
-    return { date, minutes, balls };
+  const week = sessionsByDay(sessions, mondayOf(today), 7);
+  const days = week.map((day) => {
+    const { minutes, balls } = totalsOf(day.sessions);
+    return { date: day.date, minutes, balls };
   });
-  return { ...totalsOf(week), days };
+  return { ...totalsOf(week.flatMap((day) => day.sessions)), days };
 }
 
 /** Balls as a scorer writes them: 40 balls are "6.4" overs. */

@@ -48,18 +48,16 @@ function UnderWay({ timer, plan, navigation }) {
     const now = Date.now();
     const draft = timedSession(timer, now);
     changeTimer((current) => pauseTimer(current, now));
-    // Closing the question without an answer must not keep the long time, so that is the choice to confirm.
-    const timeIsRight =
-      !looksForgotten(timer, now) ||
+    const wasForgotten =
+      looksForgotten(timer, now) &&
       (await askToConfirm({
         icon: "moon",
-        tone: "warning",
         title: t("training.forgotten.title"),
         message: t("training.forgotten.message", { duration: durationText(draft.durationSec) }),
-        confirmLabel: t("training.forgotten.keep"),
-        cancelLabel: t("training.forgotten.correct"),
+        confirmLabel: t("training.forgotten.correct"),
+        cancelLabel: t("training.forgotten.keep"),
       }));
-    navigation.navigate("SessionForm", { timed: true, draft: timeIsRight ? draft : { ...draft, durationSec: null } });
+    navigation.navigate("SessionForm", { timed: true, draft: wasForgotten ? { ...draft, durationSec: null } : draft });
   }
 
   async function discard() {

@@ -110,7 +110,7 @@ test("a timer left running overnight asks before saving, and counts on the day i
   await setClock(page, "2025-01-08T06:30:00");
   await press(page, "Finish");
   await seeText(page, "It shows 9 h 30 min.");
-  await press(page, "No, enter the real time");
+  await press(page, "Enter the real time");
   assert.equal(await field(page, "Minutes").inputValue(), "");
   await field(page, "Minutes").fill("25");
   await press(page, "2, Very easy", "radio");

@@ -4,7 +4,7 @@ import * as fc from "fast-check";
 import { localDay } from "../../rules/calendarDays.js";
 import { trainingCsv } from "../../rules/trainingCsv.js";
 import { SESSION_TYPES } from "../../rules/trainingSession.js";
-import { asOvers, longestStreak, streak, streakToday, weekTotals } from "../../rules/trainingWeek.js";
+import { asOvers, streak, streakSummary, weekTotals } from "../../rules/trainingWeek.js";
 import { inZone, sessionOn } from "../support/trainingSessions.js";
 
 // Santiago's clocks change at midnight, and Lord Howe's by half an hour.
@@ -18,6 +18,8 @@ const ZONES = [
   "Pacific/Pago_Pago",
 ];
 const logOf = (...whens) => whens.map((when) => sessionOn(when));
+const longestStreak = (log) => streakSummary(log, "2027-01-06").longest;
+const streakToday = (log, today) => streakSummary(log, today).state;
 const datesOf = (week) => week.days.map((day) => day.date);
 
 test("a streak runs up to today or yesterday, and no further back", () => {

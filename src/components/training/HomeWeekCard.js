@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { streak, streakToday, weekTotals } from "../../../rules/trainingWeek";
+import { streakSummary, weekTotals } from "../../../rules/trainingWeek";
 import { useSessions } from "../../state/trainingLog";
 import { useToday } from "../../utils/useClock";
 import AppText from "../AppText";
@@ -20,8 +20,8 @@ export default function HomeWeekCard() {
   const navigation = useNavigation();
   const sessions = useSessions();
   const today = useToday();
-  const [week, days, state] = useMemo(
-    () => [weekTotals(sessions, today), streak(sessions, today), streakToday(sessions, today)],
+  const [week, { days, state }] = useMemo(
+    () => [weekTotals(sessions, today), streakSummary(sessions, today)],
     [sessions, today],
   );
   return (

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { longestStreak, streak, streakToday } from "../../../rules/trainingWeek";
+import { streakSummary } from "../../../rules/trainingWeek";
 import { colours } from "../../theme";
 import { classes } from "../../utils/classes";
 import AppText from "../AppText";
@@ -11,10 +11,7 @@ import StartButton from "./StartButton";
 
 export default function StreakCard({ sessions, today }) {
   const { t } = useTranslation();
-  const [days, longest, state] = useMemo(
-    () => [streak(sessions, today), longestStreak(sessions), streakToday(sessions, today)],
-    [sessions, today],
-  );
+  const { days, longest, state } = useMemo(() => streakSummary(sessions, today), [sessions, today]);
   const done = state === "done";
   return (
     <NightCard className="gap-3 p-4">

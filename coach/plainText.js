@@ -12,7 +12,8 @@ export const plainText = (text) =>
     .replace(/[\s_\p{Pd}]+/gu, " ")
     .trim();
 
-const LETTER = String.raw`[\p{L}\p{M}]`;
+/** Latin and Devanagari only: `\p{L}` makes these long patterns many times slower to compile. */
+const LETTER = String.raw`[a-z\u0900-\u0963]`;
 
 /**
  * A pattern for `plainText` that matches any of the given regular expressions as whole words; `*` stands for the rest

@@ -1,4 +1,5 @@
-import { forbiddenSubjects, removeForbidden } from "../forbidden.js";
+import { removeForbidden } from "../forbidden.js";
+import { forbiddenSubjects } from "../forbiddenSubjects.js";
 import { anyWord, matcher, plainText } from "../plainText.js";
 import { answerOn } from "./answers.js";
 import { brief } from "./briefing.js";

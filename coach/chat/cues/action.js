@@ -27,7 +27,7 @@ export default {
       lateral_flexion sir_gir sar santulan संतुलन बैलेंस side+lean side+fall body+side head+side head+fall
       left+lean right+lean body+fall gully off_balance drift lose_shape tedha टेढ़ा body+left head+left
       left+fall left+bend side+bend head+straight head+still head+move head+down neck gardan गर्दन
-      eyes_level fall_off i_fall keep_falling fall_jata fall_जाता`,
+      eyes_level fall_off i_fall keep_falling fall_jata fall_जाता tip_over off_side keel`,
     hints: `side left right off lean jhuk साइड तरफ बाईं झुक`,
   },
 
@@ -80,7 +80,8 @@ export default {
   rhythm: {
     names: `run_up runup rhythm rythm rhytm approach run stutter momentum cadence step lay रन_अप रनअप लय रिदम
       run+slow run+speed run+step run+stop run+fast run+tez run+तेज step+uneven flow run+smooth run+start
-      run+straight run+angle accelerate run+rhythm step+good step+wrong gadbad गड़बड़ step+bigad step+बिगड़`,
+      run+straight run+angle accelerate run+rhythm step+good step+wrong gadbad गड़बड़ step+bigad step+बिगड़
+      sprint_jog jog+crease sprint+crease`,
     hints: `slow fast smooth speed धीमा`,
     weight: 0.95,
   },

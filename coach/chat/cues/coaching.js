@@ -11,9 +11,9 @@ export default {
 
   pace: {
     names: `pace faster quicker speed express bowl_fast bowl_quick yard tez raftar gati पेस तेज रफ्तार गति स्पीड
-      medium_pace fast+ball fast+how faster+bowl speed+increase pace+increase lost_pace ball+slow zip nippy
-      heavy_ball 140 130 150 jaan+ball जान+ball dum+ball दम+ball ball+tez ball+तेज bowl+slow quickness rapid
-      hurry+batter fast_bowl_kaise fast+banu`,
+      medium_pace fast+how faster+bowl speed+increase pace+increase lost_pace ball+slow zip nippy heavy_ball
+      140 130 150 jaan+ball जान+ball dum+ball दम+ball ball+tez ball+तेज bowl+slow quickness rapid
+      hurry+batter fast_bowl_kaise fast+banu bowl+fast fast+secret ball+fast quick+get quick+bowl`,
     hints: `increase gain more extra generate badhana badhaye badhau बढ़ाना बढ़ाऊँ बढ़ाएँ`,
     weight: 0.7,
   },
@@ -62,7 +62,7 @@ export default {
 
   grip: {
     names: `grip wrist finger hold_ball kalai pakad pakadna pakde ungli ग्रिप कलाई पकड़ पकड़ना उँगली रिस्ट
-      ball+hold ball+slip ball+phisal ball+फिसल thumb backspin ball+grip ball+pakad ball+पकड़ hold angootha
+      ball+hold ball+slip ball+phisal ball+फिसल thumb backspin ball+grip ball+pakad ball+पकड़ angootha
       अंगूठा sweaty+arm`,
     hints: `position snap`,
   },
@@ -90,15 +90,15 @@ export default {
   workload: {
     names: `workload many_balls many_overs much_bowl how_often every_day everyday daily per_week per_day overtrain
       too_much_bowling roz rozana वर्कलोड रोज रोजाना bowl+many ball+many bowl+daily bowl+too limit
-      back_to_back two_days lagatar लगातार twice spell स्पेल too_much both_days consecutive how_many_overs
-      over+many over+day over+week ball+day ball+week bowl+day time+week practice+many practice+daily
-      hour+practice zyada+bowl ज्यादा+bowl`,
+      back_to_back two_days lagatar लगातार twice spell स्पेल both_days consecutive how_many_overs over+many
+      over+day over+week ball+day ball+week bowl+day time+week practice+many practice+daily hour+practice
+      zyada+bowl ज्यादा+bowl bowl_too_much`,
     hints: `bowl balls week spell nets hafte हफ्ते day+many over`,
   },
 
   sleep: {
-    names: `sleep bed bedtime neend nind sona नींद सोना सोऊँ hour+night night+late stay_up sota सोता jaag जाग
-      insomnia`,
+    names: `sleep bed bedtime neend nind नींद सोना सोऊँ hour+night night+late stay_up sota सोता jaag जाग insomnia
+      kab_sona ghante_sona kitna_sona`,
     hints: `hours ghante घंटे`,
     weight: 1.2,
   },
@@ -107,7 +107,8 @@ export default {
     names: `rest recover recovery day_off tired fatigue exhausted cool_down cooldown ice_bath massage aaram thakan
       thakawat आराम रिकवरी थकान थकावट रेस्ट dead heavy_leg leg+heavy drained knackered worn_out no_energy
       fresh stiff rest+day bhaari भारी kamzori_lagti burnout aram rest+many aaram+day आराम+day rest+week
-      body+heavy body+tired feel+tired body+toot body+टूट sust सुस्त sluggish off_day take_break relax`,
+      body+heavy body+tired feel+tired body+toot body+टूट sust सुस्त sluggish off_day take_break relax
+      take+off off+day`,
     hints: `day after baad बाद`,
     weight: 1.2,
   },
@@ -166,7 +167,7 @@ export default {
       खाऊँ खाएँ खाये डाइट आहार भोजन प्रोटीन नाश्ता दूध अंडा शाकाहारी खुराक meat paneer dal roti fruit hungry
       bhookh भूख junk sweets calories nonveg khilaye खाता खा khata दाल पनीर फल before+eat before+khana
       before+खाना empty_stomach khali_pet खाली_पेट pasta oats chana चना badam बादाम dry_fruit ghee घी fuel
-      coffee chai tea`,
+      coffee chai tea veggie have_after_session have_before_bowl have_after_train`,
     hints: `before after pehle पहले`,
     weight: 1.4,
   },
@@ -193,7 +194,7 @@ export default {
   build: {
     names: `height tall im_short i_am_short age too_old too_late years_old young teenager umar umr kad saal हाइट
       कद उम्र साल लंबाई feet_tall ft cm inch yr_old short_guy short_bowler daughter girl बेटा year+old class
-      school late+start start+age growing under_14 under_16 under_19 u19 u16 u14 naata नाटा`,
+      school late+start start+age growing under_14 under_16 under_19 u19 u16 u14 naata नाटा child`,
     hints: `bowler become ban बन`,
   },
 
@@ -226,9 +227,9 @@ export default {
     names: `film video record camera phone fps slow_motion slowmo slow_mo shoot tripod upload कैमरा फोन रिकॉर्ड
       स्लो_मोशन शूट angle+camera where+stand video+side video+angle video+how slomo mobile मोबाइल lighting
       camera+where camera+kidhar video+kahan video+कहाँ video+kaise video+कैसे how_far frame_rate selfie
-      portrait landscape`,
+      portrait landscape analysis+fail video+fail video+reject फेल`,
     hints: `angle where place stand light kahan कहाँ`,
-    weight: 0.9,
+    weight: 1,
   },
 
   trust: {
@@ -254,10 +255,10 @@ export default {
       how_soon film_again test_again record_again last_time previous tulna dobara kitna_time kab_tak fark
       तुलना प्रगति कब_तक फर्क again+video again+film again+test again+record again+analysis getting_better
       got_better have_i_improved am_i_improving many_week_until many_week_before last+video last+analysis
-      old+new asar असर result+kab result+when i_improved another+video next+video new+video another+analysis
+      old+new asar असर result+kab result+when another+video next+video new+video another+analysis
       next+analysis another+test video+when video+kab video+कब naya+video नया+video phir+video फिर+video
       often+film often+video often+test how_long_before improvement+see sudhar+time सुधार+time sudhar+kab
-      सुधार+कब change+time change+long`,
+      सुधार+कब change+time change+long improvement+kab improvement+when`,
     hints: `again change weeks see`,
     weight: 1.1,
   },
@@ -270,9 +271,9 @@ export default {
   },
 
   account: {
-    names: `credit subscription price cost free upgrade buy get_pro pro_plan language paisa kharid क्रेडिट
-      सब्सक्रिप्शन कीमत पैसा मुफ्त फ्री भाषा refund cancel paid money rupees unlock locked premium hindi
-      english delete_account`,
+    names: `credit subscription price cost free upgrade buy get_pro pro_plan paisa kharid क्रेडिट सब्सक्रिप्शन
+      कीमत पैसा मुफ्त फ्री refund cancel paid money rupees unlock locked premium hindi english
+      delete_account language+change भाषा+change`,
     hints: `pro messages`,
   },
   hello: {

@@ -1,0 +1,146 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { answerOn } from "../../coach/chat/answers.js";
+import { brief } from "../../coach/chat/briefing.js";
+import { CUES, findTopics } from "../../coach/chat/findTopics.js";
+import { coachReply } from "../../coach/chat/reply.js";
+import { removeForbidden } from "../../coach/forbidden.js";
+import { writeReport } from "../../coach/report.js";
+import { COACH_WORDS } from "../../coach/say.js";
+import { LANGUAGES } from "../../rules/wording.js";
+import { askQuestionSet } from "../support/coachQuestions.js";
+import { COLLAPSING, measured } from "../support/deliveries.js";
+
+const today = "2027-01-06";
+const measurements = measured(COLLAPSING);
+const NEW = { measurements: null, isFull: false, planned: null, planAdapts: false, log: [], today };
+const POSE = { ...NEW, measurements };
+const FULL = { ...POSE, isFull: true, planned: writeReport({ measurements, lang: "hi", startDate: today }) };
+
+const reply = (question, bowler = FULL, more) => coachReply({ question, bowler, usualLang: "en", ...more });
+const TOPICS = Object.keys(CUES).filter((topic) => topic !== "elsewhere");
+const say = (topic, bowler, lang) => answerOn(topic, brief(bowler, "", lang)).join("\n");
+
+test("every topic has a whole answer in every language, whatever the bowler has", () => {
+  for (const lang of LANGUAGES) {
+    for (const bowler of [NEW, POSE, FULL]) {
+      const briefing = brief(bowler, "", lang);
+      for (const topic of TOPICS) {
+        const answer = answerOn(topic, briefing).join("\n");
+        assert.doesNotMatch(answer, /^$|\{\{|undefined|null|NaN|(notes|chat|plan|drills)\.\w/, topic);
+        assert.equal(removeForbidden(answer), answer, topic);
+      }
+    }
+  }
+});
+
+test("no answer about a pose analysis gives away the report", () => {
+  for (const topic of TOPICS) {
+    assert.doesNotMatch(say(topic, POSE, "en"), /\/10|out of 100|Work toward|Try this|Day 1|soaks up/, topic);
+  }
+  assert.match(say("knee", POSE, "en"), /Front knee at release: 124°, give or take 4°\. How straight/);
+});
+
+test("the reply is in the language of the question, not of the report", async () => {
+  assert.match(await reply("why does my knee bend"), /was at 124°[^]*Standing bowls/);
+  assert.match(await reply("mera ghutna kaisa hai"), /aapka front knee 124° par tha/);
+  assert.match(await reply("मेरा घुटना कैसा है"), /आपका अगला घुटना 124° पर था/);
+  assert.match(await reply("yorker", FULL, { usualLang: "hinglish" }), /^Yorker ke liye/);
+});
+
+test("the plan is read for the day or week that is asked about", async () => {
+  assert.match(await reply("what do I do tomorrow"), /week 1, day 2[^]*Drop-and-stick landing: 2 × 4 reps, rest 90 s/);
+  assert.match(await reply("whats my plan next week"), /^Week 2:[^]*24 balls/);
+  assert.match(await reply("teesre hafte ka plan kya hai"), /^Hafta 3:/);
+  assert.match(await reply("what is on today", { ...FULL, today: "2027-02-03" }), /plan is over/);
+});
+
+test("a short follow-up stays on the subject", async () => {
+  const history = [
+    { role: "user", text: "is my bound too high" },
+    { role: "coach", text: "…" },
+  ];
+  assert.match(await reply("how do I fix it?", FULL, { history }), /Jump forward, long and low/);
+  assert.match(await reply("what should I work on?", FULL, { history }), /^1\. Front-leg brace/);
+});
+
+test("typos are understood", () => {
+  const typed = { "nutriton tips": "nutrition", "my rhtyhm": "rhythm", "folow thru": "followThrough", ghtna: "knee" };
+  for (const [question, topic] of Object.entries(typed)) assert.equal(findTopics(question)[0], topic, question);
+});
+
+test("the coach says so when it has no answer", async () => {
+  const questions = [
+    "what is the capital of France",
+    "how to bowl leg spin",
+    "asdf qwer",
+    "🏏",
+    "who won the match yesterday",
+  ];
+  for (const question of questions) assert.equal(await reply(question), COACH_WORDS.en.chat.noAnswer, question);
+});
+
+test("any mention of pain gets advice to stop and see a professional, and no drills", async () => {
+  const mentions = {
+    en: [
+      "my knee hurts, which drill should I do",
+      "sore lower back",
+      "BACKPAIN after nets",
+      "shoulder pian",
+      "I pulled my hamstring",
+      "ankle is swollen",
+      "got a side strain",
+      "my back is killing me",
+      "no pain at rest but it hurts when I bowl",
+      "my heel aches",
+    ],
+    hi: ["घुटने में दर्द है", "कमर दुखती है", "टखने में मोच आ गई", "कंधे में चोट लगी है", "दर्द नहीं जा रहा"],
+    hinglish: [
+      "kamar me dard hai",
+      "mera ghutna dukh raha hai",
+      "pair me sujan h",
+      "back me drd ho rha h",
+      "kandhe me takleef hai",
+    ],
+  };
+  for (const [lang, questions] of Object.entries(mentions)) {
+    for (const question of questions) assert.equal(await reply(question), COACH_WORDS[lang].chat.pain, question);
+  }
+  assert.match(await reply("I have no pain. How do I bowl a yorker?"), /see a doctor[^]*base of the stumps/);
+});
+
+test("asked about what is forbidden, the coach says that the app does not assess it", async () => {
+  const asked = {
+    en: [
+      "is my action legal",
+      "am I chucking",
+      "do I throw?",
+      "what about my elbow",
+      "how fast am I bowling",
+      "whats my speed",
+      "what is my pace",
+      "is my spine overloaded",
+      "how is my hip shoulder separation",
+    ],
+    hi: ["क्या मेरा एक्शन लीगल है", "मेरी स्पीड कितनी है", "क्या मेरी कोहनी मुड़ती है", "रीढ़ पर कितना दबाव है"],
+    hinglish: [
+      "kya main chuck karta hu",
+      "meri speed kitni hai",
+      "main kitna tez daalta hu",
+      "kamar pe kitna load hai",
+    ],
+  };
+  for (const [lang, questions] of Object.entries(asked)) {
+    const { notAssessed } = COACH_WORDS[lang].disclaimers;
+    for (const question of questions) assert.ok((await reply(question)).startsWith(notAssessed), question);
+  }
+  assert.match(await reply("how do I increase my bowling speed"), /Pace comes mostly from/);
+});
+
+for (const set of ["tuning", "heldOut"]) {
+  test(`at least 85% of the ${set} questions get a relevant answer`, () => {
+    const asked = askQuestionSet(set);
+    const missed = asked.filter(({ relevant }) => !relevant).map(({ question }) => question);
+    assert.ok(missed.length <= 0.15 * asked.length, missed.join("\n"));
+  });
+}

@@ -1,0 +1,59 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { test } from "node:test";
+import { reportPdf } from "../../coach/pdf/reportPdf.js";
+import { writeReport } from "../../coach/report.js";
+import { COACH_WORDS } from "../../coach/say.js";
+import { MOMENTS } from "../../rules/measurementList.js";
+import { LANGUAGES, wording } from "../../rules/wording.js";
+import { COLLAPSING, measured } from "../support/deliveries.js";
+import { pdfText } from "../support/pdfText.js";
+import { GREY_JPEG } from "../support/standInEngine.js";
+
+function pdfOf({ lang = "en", bowlerName, change = (analysis) => analysis }) {
+  const measurements = measured(COLLAPSING);
+  const clips = [
+    { view: "side", keyFrames: MOMENTS.map((eventType) => ({ eventType, imageUrl: eventType })) },
+    { view: "front", keyFrames: [] },
+  ];
+  const analysis = change({ clips, measurements, ...writeReport({ measurements, lang, startDate: "2027-01-06" }) });
+  return reportPdf({ analysis, bowlerName, date: "2027-01-06", readImage: async () => GREY_JPEG });
+}
+
+const poppler = (tool, args, input) => execFileSync(tool, args, { input, encoding: "utf8" });
+
+test("the PDF holds every part of the report", async () => {
+  const pdf = await pdfOf({ bowlerName: "Asha Rao 🏏" });
+  const text = pdfText(pdf);
+  const parts = [
+    "Asha Rao 6 January 2027 Action score 81",
+    "Front-leg brace 0/10",
+    "Your front knee was at 124°",
+    `Sideways lean at release Not measured ${wording("en").reason("needs_end_view")}`,
+    "Week 4 A lighter week",
+    "Stand in your delivery stride",
+    "dal, rajma",
+    ...Object.values(COACH_WORDS.en.disclaimers),
+  ];
+  assert.deepEqual(
+    parts.filter((part) => !text.includes(part)),
+    [],
+  );
+  assert.equal(poppler("pdfimages", ["-list", "-"], pdf).match(/ image /g).length, 3);
+});
+
+test("a forbidden statement in a stored report does not reach the PDF", async () => {
+  const change = (analysis) => ({ ...analysis, scoreNote: "Well bowled. You reach 140 km/h." });
+  assert.match(pdfText(await pdfOf({ change })), /Well bowled\. What to work on/);
+});
+
+for (const lang of LANGUAGES) {
+  test(`a long name in two scripts stays inside the margins of a report in ${lang}`, async () => {
+    const pdf = await pdfOf({ lang, bowlerName: `राहुल ${"W".repeat(54)}` });
+    assert.match(pdfText(pdf), /राहुल/);
+    const rightEdges = poppler("pdftotext", ["-bbox", "-", "-"], pdf)
+      .match(/(?<=xMax=")[\d.]+/g)
+      .map(Number);
+    assert.ok(rightEdges.reduce((a, b) => Math.max(a, b)) < 556);
+  });
+}

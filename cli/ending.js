@@ -1,6 +1,6 @@
 export const EXIT = { done: 0, failed: 1, refused: 2 };
 
-const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
+export const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
 /** A message for standard error. A file's name may hold line breaks or terminal codes, which become spaces. */
 export const oneLine = (text) => `bowling: ${text.trim().replace(/\p{Cc}+/gu, " ")}\n`;

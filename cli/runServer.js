@@ -1,5 +1,4 @@
-const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
-const REFUSED = 2;
+import { EXIT, oneLine, STOP_SIGNALS } from "./ending.js";
 
 /** Runs a server or a worker until it is told to stop. `seams` are `startServer`'s. */
 export async function runServer(options, seams) {
@@ -16,7 +15,7 @@ export async function runServer(options, seams) {
     await close();
   } catch (error) {
     if (!(error instanceof SetupError)) throw error;
-    console.error(`bowling: ${error.message}`);
-    process.exitCode = REFUSED;
+    process.stderr.write(oneLine(error.message));
+    process.exitCode = EXIT.refused;
   }
 }

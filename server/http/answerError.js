@@ -1,7 +1,8 @@
 import { ApiError, invalid, notFound } from "./errors.js";
 
-// Network errors, and PostgreSQL's classes for lost connections, lack of resources, shutdown and deadlock.
-const OUTAGE_CODE = /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)...|40P01)$/;
+// Network and disk errors, and PostgreSQL's classes for lost connections, lack of resources, shutdown and deadlock.
+const OUTAGE_CODE =
+  /^(E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN|NOSPC)|(08|53|57)...|40P01)$/;
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 const NUL_IN_TEXT = ["22021", "22P05"];

@@ -1,5 +1,6 @@
 import { sweepJob } from "./sweepJob.js";
 import { tidyFilesJob } from "../analyses/files.js";
+import { upkeepJob } from "../database/upkeepJob.js";
 import { sampleJob } from "../sample/sampleJob.js";
 import { analyseJob } from "../tracking/analyseJob.js";
 import { correctJob } from "../tracking/correctJob.js";
@@ -15,6 +16,7 @@ export const JOBS = [
   sampleJob,
   tidyFilesJob,
   sweepJob,
+  upkeepJob,
   eraseFilesJob,
   // More jobs go above this line.
 ];

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
-import { access, mkdir, open, readdir, rename, rm, stat, statfs } from "node:fs/promises";
+import { access, mkdir, open, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { notFound } from "../http/errors.js";
+import { requireRoom } from "./diskRoom.js";
 import { removeLeftovers } from "./leftovers.js";
 
 export async function openFolderStore({ dataDir, MIN_FREE_DISK_MB }) {
@@ -10,14 +11,6 @@ export async function openFolderStore({ dataDir, MIN_FREE_DISK_MB }) {
   for (const folder of [root, incoming]) await mkdir(folder, { recursive: true, mode: 0o700 });
   const pathOf = (key) => path.join(root, key);
 
-  /** The embedded database shares this disk and stops for good when it fills, so media never takes the last of it. */
-  async function requireRoom(size) {
-    const { bavail, bsize } = await statfs(root);
-    if (bavail * bsize - size < MIN_FREE_DISK_MB * 2 ** 20) {
-      throw Object.assign(new Error("The data folder's disk is down to MIN_FREE_DISK_MB"), { code: "ENOSPC" });
-    }
-  }
-
   /** A file that is missing from a store that is itself missing has not been deleted. */
   async function missing(error) {
     if (error.code !== "ENOENT") throw error;
@@ -25,9 +18,20 @@ export async function openFolderStore({ dataDir, MIN_FREE_DISK_MB }) {
     throw notFound("file");
   }
 
+  /** Folder by folder, so that one being removed meanwhile does not hide the others. */
+  async function list(folder) {
+    const entries = await readdir(pathOf(folder), { withFileTypes: true }).catch((error) => {
+      if (error.code === "ENOENT") return [];
+      throw error;
+    });
+    const keysOf = (entry) => (entry.isDirectory() ? list(`${folder}/${entry.name}`) : `${folder}/${entry.name}`);
+    return (await Promise.all(entries.map(keysOf))).flat();
+  }
+
   return {
     async write(key, stream, size) {
-      await requireRoom(size);
+      // The embedded database shares this disk, so media never takes the last of it.
+      requireRoom(root, MIN_FREE_DISK_MB + size / 2 ** 20);
       const draft = path.join(incoming, randomUUID());
       const file = await open(draft, "wx");
       try {
@@ -45,15 +49,7 @@ export async function openFolderStore({ dataDir, MIN_FREE_DISK_MB }) {
 
     size: (key) => stat(pathOf(key)).then(({ size }) => size, missing),
 
-    async list(folder) {
-      const entries = await readdir(pathOf(folder), { recursive: true, withFileTypes: true }).catch((error) => {
-        if (error.code === "ENOENT") return [];
-        throw error;
-      });
-      return entries
-        .filter((entry) => entry.isFile())
-        .map((entry) => path.relative(root, path.join(entry.parentPath, entry.name)));
-    },
+    list,
 
     remove: (key) => rm(pathOf(key), { recursive: true, force: true }),
 

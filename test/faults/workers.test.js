@@ -23,7 +23,7 @@ test(
       0,
       2,
     );
-    const [firstUrl, secondUrl] = servers.map(({ output }) => /http\S+/.exec(output)[0]);
+    const [firstUrl, secondUrl] = servers.map(({ url }) => url);
 
     deployment.url = firstUrl;
     const user = await deployment.signIn({ packs: 6 });

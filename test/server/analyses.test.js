@@ -2,8 +2,11 @@ import assert from "node:assert/strict";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { after, before, test } from "node:test";
+import { sql } from "kysely";
+import { upkeepJob } from "../../server/database/upkeepJob.js";
 import { expectError, expectStatus } from "../support/apiClient.js";
 import { runsIn, sideClip } from "../support/standInEngine.js";
+import { TEST_DATABASE_URL } from "../support/testDatabase.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitFor } from "../support/waitFor.js";
 
@@ -124,3 +127,17 @@ test("an academy's owner sees a member's analysis there, cannot change it, and s
   await member.post(`/analyses/${forMember.id}/cancel`);
   assert.deepEqual([(await owner.me()).credits, (await member.me()).credits], [20, 19]);
 });
+
+test(
+  "the embedded database is vacuumed and checkpointed by a job",
+  { skip: TEST_DATABASE_URL && "PostgreSQL does this itself" },
+  async () => {
+    const state = sql`select (select reltuples from pg_class where relname = 'analyses') as known_rows,
+    (select checkpoint_lsn::text from pg_control_checkpoint()) as checkpoint`;
+    const read = async () => (await state.execute(server.services.db)).rows[0];
+    const before = await read();
+    await upkeepJob.run({}, server.services);
+    const after = await read();
+    assert.ok(after.knownRows > 0 && after.checkpoint !== before.checkpoint, JSON.stringify([before, after]));
+  },
+);

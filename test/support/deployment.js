@@ -62,7 +62,7 @@ export async function createDeployment({ postgres = false, realEngine = false, e
       return ready;
     }, "a process to start");
     deployment.url = url ?? deployment.url;
-    return launched;
+    return Object.assign(launched, { url });
   }
 
   const deployment = {

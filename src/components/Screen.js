@@ -90,7 +90,11 @@ export default function Screen({
           ) : (
             <View className={classes(COLUMN, "flex-1", className)}>{children}</View>
           )}
-          {footer && <View className={classes(COLUMN, "gap-2 pb-3 pt-2")}>{footer}</View>}
+          {footer && (
+            <View className="border-t border-night/5">
+              <View className={classes(COLUMN, "gap-2 pb-3 pt-2")}>{footer}</View>
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </View>

@@ -33,7 +33,8 @@ export default function NewAnalysisScreen({ navigation }) {
 
   function pointAt(slot) {
     setOpenSlot(slot);
-    scrollRef.current?.scrollTo({ y: 0 });
+    if (slot === "side") scrollRef.current?.scrollTo({ y: 0 });
+    else scrollRef.current?.scrollToEnd();
   }
 
   const submit = useMutation({
@@ -51,6 +52,15 @@ export default function NewAnalysisScreen({ navigation }) {
       return navigation.replace("AnalysisStatus", { uploadKey: submitDraft({ tier, ...scope }) });
     },
   });
+
+  const showSlot = (slot) => (
+    <ClipSlot
+      key={slot}
+      slot={slot}
+      open={slot === openSlot}
+      onToggle={() => setOpenSlot(slot === openSlot ? null : slot)}
+    />
+  );
 
   return (
     <Screen
@@ -72,17 +82,16 @@ export default function NewAnalysisScreen({ navigation }) {
         </>
       }
     >
-      <View className="gap-2">
-        {Object.keys(SLOT_VIEWS).map((slot) => (
-          <ClipSlot
-            key={slot}
-            slot={slot}
-            open={slot === openSlot}
-            onToggle={() => setOpenSlot(slot === openSlot ? null : slot)}
-          />
-        ))}
-      </View>
+      {showSlot("side")}
       <TierChoice tier={tier} user={user} onChange={setTier} />
+      <View className="gap-2">
+        <AppText role="heading" variant="subheading">
+          {t("newAnalysis.moreViews")}
+        </AppText>
+        {Object.keys(SLOT_VIEWS)
+          .filter((slot) => slot !== "side")
+          .map(showSlot)}
+      </View>
       {NEW_ANALYSIS_NOTES.map((Note, position) => (
         <Note key={position} />
       ))}

@@ -18,7 +18,7 @@ const HINT_ICONS = {
 };
 
 function Outline({ width, height, view, roll }) {
-  const figure = Math.min(height * 0.6, width * 0.9);
+  const figure = Math.min(height * 0.52, width * 0.9);
   const ground = height / 2 + figure * 0.55;
   const level = Math.abs(roll) <= LEVEL_WITHIN_DEGREES;
   const [x, y] = [width / 2, height / 2];
@@ -74,6 +74,7 @@ export default function FramingOverlay({ view, countdown, quiet }) {
   const [width, height] = isSideways(attitude) ? [area?.height, area?.width] : [area?.width, area?.height];
   return (
     <View
+      testID="framing"
       pointerEvents="none"
       className="absolute inset-0 items-center justify-center"
       onLayout={(event) => setArea(event.nativeEvent.layout)}

@@ -13,11 +13,9 @@ export default function ProgressCard({ title, text, fraction }) {
   return (
     <NightCard className="gap-2 p-5">
       <DeliveryArt height={130} />
-      <View aria-live="polite" className="flex-row items-center justify-center gap-2">
-        <AppText variant="heading" className="shrink text-center text-white">
-          {title}
-        </AppText>
-      </View>
+      <AppText variant="heading" aria-live="polite" className="text-center text-white">
+        {title}
+      </AppText>
       {fraction !== undefined && (
         <View
           accessible
@@ -35,7 +33,7 @@ export default function ProgressCard({ title, text, fraction }) {
               height={8}
               borderWidth={0}
               color={colours.accent.cyan}
-              unfilledColor={colours.night.DEFAULT}
+              unfilledColor={`${colours.night.text}33`}
             />
           </View>
           <AppText variant="label" className="min-w-10 text-right text-white">{`${percent}%`}</AppText>

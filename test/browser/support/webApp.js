@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { existsSync } from "node:fs";
-import { delimiter, join, resolve } from "node:path";
+import { join, resolve } from "node:path";
 import { after, afterEach, before } from "node:test";
 import { chromium } from "playwright-core";
+import { findProgram } from "../../../scripts/setup/programs.js";
 import { startTestServer } from "../../support/testServer.js";
 
 export const PHONE = { width: 390, height: 844 };
@@ -12,15 +13,6 @@ export const TABLET = { width: 820, height: 1180 };
 const WEB_DIR = resolve(process.env.WEB_DIR ?? join(import.meta.dirname, "../../../dist"));
 const PATIENCE_MS = 90_000;
 const QUIET = ["--disable-quic", "--disable-background-networking", "--disable-component-update", "--disable-sync"];
-
-function findChromium() {
-  const onPath = ["chromium", "chromium-browser", "google-chrome"].flatMap((name) =>
-    process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
-  );
-  const path = process.env.CHROMIUM_PATH ?? onPath.find(existsSync);
-  assert.ok(path, "Install Chromium, or set CHROMIUM_PATH");
-  return path;
-}
 
 /** What is on show: screens further down the stack, and other tabs, are still in the page. */
 export const seeText = (page, text, options) =>
@@ -75,7 +67,7 @@ export function webAppForTests(options = {}) {
     assert.ok(existsSync(join(WEB_DIR, "index.html")), `No web build in ${WEB_DIR}. Run: npx expo export -p web`);
     app.server = await startTestServer({ ...options, env: { WEB_DIR, ...options.env } });
     browser = await chromium.launch({
-      executablePath: findChromium(),
+      executablePath: findProgram("chromium"),
       args: [...QUIET, ...(options.browserArgs ?? [])],
     });
   });

@@ -1,0 +1,138 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { randomBytes } from "node:crypto";
+import { queryClient } from "../../src/api/queryClient";
+import { resumeAccount } from "../../src/state/account";
+import { eraseAccountData } from "../../src/state/accountStorage";
+import { fillSlot, submitDraft, useClipOutbox } from "../../src/state/clipOutbox";
+import { sendUpload } from "../../src/state/uploadQueue";
+import { disk, File } from "./support/phoneFiles";
+import { answer, refusal, signInAs, userWithId } from "./support/signedIn";
+
+jest.mock("expo-file-system", () => require("./support/phoneFiles"));
+
+const VIDEO = randomBytes(1_000_000);
+let received, creations, interfere;
+
+/** The upload calls of the API. `interfere(request)` may answer or throw in the server's place. */
+async function server(url, request) {
+  const analysis = () => ({
+    id: "a1",
+    status: received.length < VIDEO.length ? "uploading" : "queued",
+    clips: [{ id: "c1", sizeBytes: VIDEO.length, receivedBytes: received.length }],
+  });
+  if (url.endsWith("/me")) return answer(200, userWithId("bowler"));
+  if (request.method === "POST") creations.push(request.headers["Idempotency-Key"]);
+  const interference = await interfere(request);
+  if (interference) return interference;
+  if (request.method !== "PUT") return answer(200, analysis());
+  const first = Number(request.headers["Content-Range"].match(/\d+/)[0]);
+  if (first > received.length) return refusal(409, "upload_gap", { receivedBytes: received.length });
+  received = Buffer.concat([received.subarray(0, first), request.body]);
+  return answer(200, { receivedBytes: received.length });
+}
+
+async function queueClip() {
+  disk.set("file:///cache/picked.mov", VIDEO);
+  await fillSlot("side", { file: new File("file:///cache/picked.mov"), facts: { sizeBytes: VIDEO.length } });
+  // The phone clears its caches whenever it likes.
+  disk.delete("file:///cache/picked.mov");
+  return submitDraft({ tier: "pose" });
+}
+
+async function send(key, signal = new AbortController().signal) {
+  let ended = false;
+  const sending = sendUpload(key, signal).finally(() => (ended = true));
+  while (!ended) await jest.advanceTimersByTimeAsync(500);
+  await sending;
+}
+
+function expectDelivered() {
+  expect(received.equals(VIDEO)).toBe(true);
+  expect(useClipOutbox.getState().uploads).toEqual([]);
+  expect(disk.size).toBe(0);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  [received, creations, interfere] = [Buffer.alloc(0), [], () => {}];
+  global.fetch = server;
+  disk.clear();
+  await AsyncStorage.clear();
+  await signInAs("bowler");
+});
+afterEach(() => queryClient.clear());
+
+test("a clip arrives whole, and the phone's copy is then removed", async () => {
+  await send(await queueClip());
+  expectDelivered();
+});
+
+test("failures are retried after longer and longer waits, with one idempotency key", async () => {
+  const tries = [];
+  interfere = ({ method }) => {
+    if (method === "POST" && tries.push(Date.now()) < 5) throw new TypeError("Network request failed");
+  };
+  await send(await queueClip());
+  expect(tries.slice(1).map((time, index) => time - tries[index])).toEqual([1000, 2000, 4000, 8000]);
+  expect(new Set(creations).size).toBe(1);
+  expectDelivered();
+});
+
+test("after the app is killed, it carries on from what the server has", async () => {
+  const key = await queueClip();
+  const running = new AbortController();
+  interfere = () => {
+    if (received.length === 0) return;
+    running.abort();
+    throw new Error("Aborted");
+  };
+  await send(key, running.signal);
+  const kept = received.length;
+  expect(kept).toBeGreaterThan(0);
+
+  const ranges = [];
+  interfere = ({ method, headers }) => void (method === "PUT" && ranges.push(headers["Content-Range"]));
+  await resumeAccount();
+  await send(key);
+  expect(ranges[0]).toMatch(`bytes ${kept}-`);
+  expect(creations).toHaveLength(1);
+  expectDelivered();
+});
+
+test("on a link too slow for large chunks, it sends smaller ones", async () => {
+  interfere = ({ body, method, signal }) =>
+    method === "PUT" &&
+    body.length > 70_000 &&
+    new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
+  await send(await queueClip());
+  expectDelivered();
+});
+
+test("it keeps under a proxy's limit on the size of a body", async () => {
+  const tooLarge = { ok: false, status: 413, text: async () => "<html>Too large</html>" };
+  interfere = ({ body, method }) => method === "PUT" && body.length > 100_000 && tooLarge;
+  await send(await queueClip());
+  expectDelivered();
+});
+
+test("a refusal stops the upload and keeps its clip", async () => {
+  interfere = () => refusal(402, "payment_required");
+  await send(await queueClip());
+  expect(useClipOutbox.getState().uploads).toMatchObject([{ analysisId: null, refusal: { code: "payment_required" } }]);
+  expect(disk.size).toBe(1);
+});
+
+test("a clip that has gone from the phone is reported, not retried for ever", async () => {
+  const key = await queueClip();
+  disk.clear();
+  await send(key);
+  expect(useClipOutbox.getState().uploads).toMatchObject([{ refusal: { code: "clip_missing" } }]);
+});
+
+test("erasing an account removes its queued clips and nobody else's", async () => {
+  await queueClip();
+  await signInAs("other");
+  await queueClip();
+  await eraseAccountData("bowler");
+  expect([...disk.keys()]).toEqual([expect.stringContaining("/clips/other_")]);
+});

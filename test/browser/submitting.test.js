@@ -1,0 +1,163 @@
+// Signing in, choosing clips and managing analyses. The engine is the quick stand-in.
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { test } from "node:test";
+import { sideClip, standInClip } from "../support/standInEngine.js";
+import { waitFor } from "../support/waitFor.js";
+import { offerFile, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
+import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
+
+const app = webAppForTests({ local: false });
+const scripted = (script) => ({ name: "clip.mp4", mimeType: "video/mp4", buffer: standInClip(script) });
+const analysesOf = async (bowler) => (await bowler.get("/analyses")).body.analyses;
+
+function blankVideo({ fps, seconds }) {
+  const path = join(app.server.folder, `${fps}-${seconds}.mp4`);
+  execFileSync("ffmpeg", ["-v", "error", "-y", "-f", "lavfi", "-i", `color=s=96x64:r=${fps}:d=${seconds}`, path]);
+  return path;
+}
+
+async function enterCode(page, email) {
+  await press(page, "Email me a code");
+  const field = page.getByLabel("6-digit code");
+  await field.waitFor();
+  await field.fill(app.server.codeFor(email));
+}
+
+test("a new user signs in by code, answers the questions in Hindi, and is still signed in after a restart", async () => {
+  const page = await app.openSignedOut();
+  await page.getByLabel("Email", { exact: true }).fill("not an address");
+  await press(page, "Email me a code");
+  await seeText(page, "Enter an email address");
+  assert.equal(await page.getByText("Continue with").count(), 0);
+
+  await page.getByLabel("Email", { exact: true }).fill(" New@Example.com ");
+  await press(page, "Email me a code");
+  await page.getByLabel("6-digit code").waitFor();
+  const code = app.server.codeFor("new@example.com");
+  await page.getByLabel("6-digit code").fill(code === "111111" ? "222222" : "111111");
+  await seeText(page, "That code is not right");
+  await seeText(page, "New@Example.com");
+  await page.getByLabel("6-digit code").fill(code.replace(/\d/g, (digit) => `${"०१२३४५६७८९"[digit]} `));
+
+  await press(page, "Continue");
+  await seeText(page, "Enter your name.");
+  await page.getByLabel("Your name").fill("गेंदबाज़");
+  await press(page, "Left", "radio");
+  await page.getByRole("radiogroup", { name: "Report language" }).getByText("Hinglish").click();
+  await page.getByRole("radiogroup", { name: "App language" }).getByText("हिन्दी").click();
+  await press(page, "आगे बढ़ें");
+  await seeText(page, "नमस्ते, गेंदबाज़");
+
+  await page.reload();
+  await seeText(page, "पहली गेंद रिकॉर्ड करें");
+  const { displayName, bowlingArm, appLang, reportLang } = await (await app.server.signIn("new@example.com")).me();
+  assert.deepEqual([displayName, bowlingArm, appLang, reportLang], ["गेंदबाज़", "left", "hi", "hinglish"]);
+});
+
+test("clips are checked before they are uploaded, and a refused one leaves the slot as it was", async () => {
+  const { page } = await app.open();
+  await openNewAnalysis(page);
+  await press(page, "Analyse");
+  await seeText(page, "Add a side-on clip");
+
+  await pickClip(page, "Side-on", blankVideo({ fps: 60, seconds: 2 }));
+  await seeText(page, "its timings are rough");
+  for (const [file, message] of [
+    [blankVideo({ fps: 120, seconds: 0.5 }), "too short"],
+    [blankVideo({ fps: 120, seconds: 16 }), "too long"],
+    [{ name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("notes") }, "not a video"],
+  ]) {
+    await offerFile(page, "Side-on", file);
+    await seeText(page, message);
+    await seeText(page, "60 fps · 2.0 s");
+  }
+});
+
+test("a 30 fps file is asked about: refused if it is not slowed, and sent with its rate if it is", async () => {
+  const { page } = await app.open();
+  const file = blankVideo({ fps: 30, seconds: 24 });
+  await openNewAnalysis(page);
+  await offerFile(page, "Side-on", file);
+  await press(page, "It is not slowed");
+  await seeText(page, "filmed at 30 frames a second, and the least is 60");
+
+  await offerFile(page, "Side-on", file);
+  await press(page, "240 fps");
+  await seeText(page, "240 fps · 3.0 s");
+  const [request] = await Promise.all([
+    page.waitForRequest((sent) => sent.method() === "POST" && sent.url().endsWith("/analyses")),
+    submitAnalysis(page),
+  ]);
+  assert.equal(request.postDataJSON().clips[0].captureFps, 240);
+});
+
+test("a delivery submitted offline waits, survives being signed out, and is sent after signing in again", async () => {
+  const { page, bowler } = await app.open();
+  await openNewAnalysis(page);
+  await pickClip(page, "Side-on", scripted());
+  await pickClip(page, "Front-on", scripted());
+  await page.context().setOffline(true);
+  await submitAnalysis(page);
+  await seeText(page, "Waiting for a connection");
+
+  await bowler.post("/auth/sign-out");
+  await page.context().setOffline(false);
+  await seeText(page, "You were signed out");
+  assert.equal(await page.getByLabel("Email", { exact: true }).inputValue(), bowler.email);
+  await enterCode(page, bowler.email);
+  await page.getByRole("button", { name: /Latest analysis/ }).click();
+  await page.getByRole("radio", { name: "Front-on" }).waitFor();
+});
+
+test("an analysis can be cancelled, retried and deleted", async () => {
+  const { page, bowler } = await app.open();
+  const hold = join(app.server.folder, "go");
+  await openNewAnalysis(page);
+  await pickClip(page, "Side-on", scripted({ hold }));
+  await submitAnalysis(page);
+  await seeText(page, "Following 33 body points");
+  await press(page, "Cancel analysis");
+  await page.getByRole("dialog").getByRole("button", { name: "Cancel analysis" }).click();
+  await seeText(page, "You still have your free analysis.");
+
+  writeFileSync(hold, "");
+  await press(page, "Retry");
+  await openResults(page);
+  await press(page, "Back");
+  await openTab(page, "History");
+  await press(page, "Delete analysis");
+  await page.getByRole("dialog").getByRole("button", { name: "Delete analysis" }).click();
+  await seeText(page, "Every delivery that you analyse is kept here");
+  assert.deepEqual(await analysesOf(bowler), []);
+});
+
+test("when another phone has spent the free analysis, the Store opens and the upload waits for a credit", async () => {
+  const { page, bowler } = await app.open();
+  await openNewAnalysis(page);
+  await pickClip(page, "Side-on", scripted());
+  await page.context().setOffline(true);
+  await submitAnalysis(page);
+  await bowler.analyse(sideClip());
+  await page.context().setOffline(false);
+  await page.getByRole("heading", { name: "Store" }).waitFor();
+  assert.equal((await analysesOf(bowler)).length, 1);
+
+  await bowler.giveCredits(1);
+  await press(page, "Back");
+  await press(page, "Retry");
+  await waitFor(async () => (await analysesOf(bowler))[0].paidBy === "credit", "the upload to be paid for");
+  await openResults(page);
+});
+
+test("with the camera refused, filming offers the library", async () => {
+  const { page } = await app.open();
+  await openNewAnalysis(page);
+  await press(page, "Record");
+  await seeText(page, "The camera is not available");
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), press(page, "Pick a clip")]);
+  await chooser.setFiles(blankVideo({ fps: 120, seconds: 2 }));
+  await seeText(page, "120 fps · 2.0 s");
+});

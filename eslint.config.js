@@ -32,6 +32,8 @@ module.exports = defineConfig([
   {
     files: ["{engine,coach,server,cli,drawn,bench,scripts,test}/**/*.js", "*.config.js"],
     languageOptions: { ecmaVersion: "latest", globals: globals.node },
+    // These guard the app bundler's inlining of settings. Node reads the real environment.
+    rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
   { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
 ]);

@@ -3,7 +3,7 @@ import { distance, midpoint, turnAt, unwrap } from "../maths/geometry.js";
 import { clamp } from "../maths/numbers.js";
 import { ANKLES, EARS, ELBOWS, HEELS, HIPS, KNEES, middleOf, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
 import { bearing, DOWN, LEFT, pointAt, RIGHT, UP } from "./bearings.js";
-import { groupColour, INK, WHITE } from "./colours.js";
+import { groupColour, WHITE } from "./colours.js";
 import { arcLine, bar, dashes, disc, wedge } from "./paths.js";
 
 // Below this the tracker is guessing, and a drawn guess would pass for a fact.
@@ -40,14 +40,16 @@ export function headLine(points) {
 }
 
 // What an angle's own line covers is left out. Each line is a shape of its own: drawing costs by the area of a shape's bounding box.
-export function skeletonShapes(skeleton, angles, { line }, { edged }) {
+export function skeletonShapes(skeleton, angles, { line }) {
   const covered = (ends) => angles.some((angle) => ends.every((end) => angle.line.includes(end)));
   const lines = skeleton.filter((ends) => !covered(ends));
-  const strokes = (width, colour, opacity) => lines.map((ends) => ({ path: bar(...ends, width), colour, opacity }));
-  const joints = [...new Set(lines.flat())]
-    .filter((joint) => !covered([joint]))
-    .map((joint) => ({ ...disc(joint, line * 0.65), colour: WHITE }));
-  return [...(edged ? strokes(line * 0.8, INK, 0.3) : []), ...strokes(line * 0.42, WHITE, 0.9), ...joints];
+  const joints = [...new Set(lines.flat())].filter((joint) => !covered([joint]));
+  // Without a dark edge it would vanish on cricket whites.
+  const white = { colour: WHITE, edge: Math.max(1, Math.round(line / 5)) };
+  return [
+    ...lines.map((ends) => ({ path: bar(...ends, line * 0.4), ...white })),
+    ...joints.map((joint) => ({ ...disc(joint, line * 0.62), ...white })),
+  ];
 }
 
 // An angle is { group, line, corner, from, sweep, radius, guide?, anchor }: `line` is the body part, the arc turns
@@ -96,7 +98,7 @@ export function angleShapes({ group, line, corner, from, sweep, radius, guide },
   return [
     { path: wedge(...arc), colour, opacity: 0.35 },
     { path: arcLine(...arc, pen.line * 0.5), colour },
-    ...(guide ? [{ path: dashes(corner, from, guide * pen.trunk, pen.line * 0.42), colour }] : []),
+    ...(guide ? [{ path: dashes(corner, from, guide * pen.trunk, pen.line * 0.5), colour, edge: 1 }] : []),
     ...line.slice(1).map((point, i) => ({ path: bar(line[i], point, pen.line), colour })),
     ...line.flatMap((point) => [
       { ...disc(point, pen.line * 1.15), colour: WHITE },

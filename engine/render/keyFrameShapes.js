@@ -61,10 +61,14 @@ function clearPlace(size, anchor, { body, taken, trunk, picture }) {
   );
   return minBy(places, (box) => {
     const gapTo = (point) => distance(point, nearestOn(box, point)) / trunk;
-    const covered = sum(body.map((point) => Math.max(0, 0.3 - gapTo(point))));
+    const covered = sum(body.map((point) => Math.max(0, 0.22 - gapTo(point))));
     const clashes = taken.filter((other) => overlaps(box, other, TEXT_SIZE / 3)).length;
+    const leader = pointsAlong([anchor, nearestOn(box, anchor)]);
+    const crossings = leader.filter(([x, y]) =>
+      taken.some((other) => overlaps({ x, y, width: 0, height: 0 }, other)),
+    ).length;
     const offLevel = Math.abs(box.y + box.height / 2 - anchor[1]) / trunk;
-    return 100 * clashes + 3 * covered + gapTo(anchor) + 0.3 * offLevel;
+    return 100 * clashes + 5 * crossings + 3 * covered + 2 * gapTo(anchor) + 0.3 * offLevel;
   });
 }
 
@@ -95,11 +99,11 @@ export function keyFrameShapes({ reading, words }, type, points, picture) {
     const colour = groupColour(group);
     const radius = box.height / 2;
     const spine = { x: box.x + radius, y: box.y + radius, width: box.width - 2 * radius, height: 0 };
-    const leader = { path: bar(anchor, nearestOn(spine, anchor), 2), colour };
+    const leader = { path: bar(anchor, nearestOn(spine, anchor), 2.5), colour, edge: 1 };
     return { leader, pill: pillShapes(text, box, colour, TEXT_SIZE) };
   });
   return [
-    ...skeletonShapes(lines, angles, pen, { edged: true }),
+    ...skeletonShapes(lines, angles, pen),
     ...labels.map(({ leader }) => leader),
     ...angles.flatMap((angle) => angleShapes(angle, pen)),
     ...labels.flatMap(({ pill }) => pill),

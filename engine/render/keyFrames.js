@@ -7,34 +7,40 @@ import { sharpFrames, storedFrame } from "../video/stillFrames.js";
 import { keyFrameShapes } from "./keyFrameShapes.js";
 import { DRAW_SCRIPT, runWithScript, subtitleScript } from "./subtitles.js";
 
-export const KEY_FRAME = { width: 864, height: 1080 };
+const KEY_FRAME = { width: 864, height: 1080 };
 const SHAPE = KEY_FRAME.width / KEY_FRAME.height;
 // Room for the head, the hand and the labels beyond the outermost landmarks.
 const MARGIN = 1.32;
 
-function boundsOf(points, frame) {
-  if (!points) return { x: frame.width / 2, y: frame.height / 2, width: frame.width, height: frame.height };
-  const span = (axis, limit) => {
-    const values = points.map((point) => clamp(point[axis], 0, limit));
-    const [low, high] = [Math.min(...values), Math.max(...values)];
-    return [(low + high) / 2, high - low];
-  };
-  const [[x, width], [y, height]] = [span(0, frame.width), span(1, frame.height)];
-  return { x, y, width, height };
+/** Where a pose lies along one axis, within the picture's `[from, to]`. With no pose, that is all of the picture. */
+function spanOf(points, axis, [from, to]) {
+  const values = points?.map((point) => clamp(point[axis], from, to)) ?? [from, to];
+  const [low, high] = [Math.min(...values), Math.max(...values)];
+  return { centre: (low + high) / 2, length: high - low };
 }
 
-/** One crop for each pose, in source pixels, all of one size so that the key frames can be compared. */
-export function cropsAround(poses, frame) {
-  const bounds = poses.map((points) => boundsOf(points, frame));
-  const needed = Math.max(32, ...bounds.map(({ width, height }) => Math.max(height, width / SHAPE)));
+function startOf(centre, length, [from, to]) {
+  return length > to - from ? (from + to - length) / 2 : clamp(centre - length / 2, from, to - length);
+}
+
+/**
+ * One crop for each pose, in source pixels, all of one size so that the key frames can be compared.
+ * The second argument is the picture without any black bars.
+ */
+export function cropsAround(poses, [left, top, right, bottom]) {
+  const [across, down] = [
+    [left, right],
+    [top, bottom],
+  ];
+  const spans = poses.map((points) => ({ x: spanOf(points, 0, across), y: spanOf(points, 1, down) }));
+  const needed = Math.max(32, ...spans.map(({ x, y }) => Math.max(y.length, x.length / SHAPE)));
   // The margin gives way before the crop leaves the picture; the bowler never does.
-  const height = Math.max(needed * 1.08, Math.min(needed * MARGIN, frame.height, frame.width / SHAPE));
+  const height = Math.max(needed * 1.08, Math.min(needed * MARGIN, bottom - top, (right - left) / SHAPE));
   const width = height * SHAPE;
-  const start = (centre, length, limit) =>
-    length > limit ? (limit - length) / 2 : clamp(centre - length / 2, 0, limit - length);
-  return bounds.map(({ x, y }) => ({
-    x: start(x, width, frame.width),
-    y: start(y - height * 0.03, height, frame.height),
+  return spans.map(({ x, y }) => ({
+    x: startOf(x.centre, width, across),
+    // A little high, for the title.
+    y: startOf(y.centre - height * 0.03, height, down),
     width,
     height,
   }));
@@ -81,7 +87,7 @@ export async function renderKeyFrames(scene, folder, { signal } = {}) {
   if (types.length === 0) return;
   const frames = types.map((type) => reading.moments[type]);
   const poses = frames.map((frame) => track.frames[frame] ?? undefined);
-  const crops = cropsAround(poses, track);
+  const crops = cropsAround(poses, track.bounds);
 
   const shrunk = store.height / clip.height;
   const worthDecoding = shrunk < 0.8 && crops[0].height * shrunk < KEY_FRAME.height;

@@ -11,7 +11,7 @@ const STEADYING_FRAMES = 8;
 
 // A pill keeps one place beside the body, [forward, down] in trunk lengths from its anchor, so that the eye can rest on it.
 function readoutsOf({ joints, direction }, view) {
-  const trunk = { series: "trunk", group: "trunk", angle: trunkAngle, offset: [-0.55, 0.15] };
+  const trunk = { series: "trunk", group: "trunk", angle: trunkAngle, offset: [-0.65, 0.3] };
   if (view !== "side") return [{ ...trunk, code: "trunk_sideways_release", offset: [-0.8, 0] }];
   const arm = (points, value) => {
     const angle = armAngle(points, joints.arm, direction, value);
@@ -19,7 +19,7 @@ function readoutsOf({ joints, direction }, view) {
   };
   const knee = (points) => kneeAngle(points, joints.frontLeg);
   return [
-    { series: "arm", group: "arm", code: "arm_angle_release", angle: arm, offset: [-0.55, -0.35] },
+    { series: "arm", group: "arm", code: "arm_angle_release", angle: arm, offset: [-0.6, -0.45] },
     { ...trunk, code: "trunk_forward_release" },
     { series: "frontKnee", group: "knee", code: "front_knee_release", angle: knee, offset: [0.35, 0] },
   ];
@@ -53,7 +53,7 @@ function momentCues({ moments }, { size, fps, words }) {
 
 /** Subtitle cues for an overlay of the size `picture` that plays at `fps`; one at a time, as a long clip has many. */
 export function* overlayCues({ track, reading, view, words }, picture, fps) {
-  const size = Math.sqrt(picture.width * picture.height) / 36;
+  const size = Math.sqrt(picture.width * picture.height) / 33;
   const layout = { picture, size, fps, words, direction: reading.direction ?? 1 };
   const [scaleX, scaleY] = [picture.width / track.width, picture.height / track.height];
   const frames = track.frames.map((points) => points?.map(([x, y, sure]) => [x * scaleX, y * scaleY, sure]));
@@ -70,7 +70,7 @@ export function* overlayCues({ track, reading, view, words }, picture, fps) {
       return value === null ? [] : { ...readout, ...readout.angle(points, value), text: words.value(value, "deg") };
     });
     const shapes = [
-      ...skeletonShapes(skeletonLines(points, reading.joints?.arm), shown, pen, { edged: false }),
+      ...skeletonShapes(skeletonLines(points, reading.joints?.arm), shown, pen),
       ...shown.flatMap((angle) => angleShapes(angle, pen)),
       ...pillsBeside(shown, pen, layout),
     ];

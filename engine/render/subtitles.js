@@ -1,5 +1,6 @@
 // Drawings reach the video as ASS subtitles, so ffmpeg draws them as it encodes and no picture passes through Node.
-// A shape is { path, at?, colour, opacity? } or { text, at, size, align?: "left" | "right" }; text is always white.
+// A shape is { path, at?, colour, opacity?, edge? (a dark rim's width) } or
+// { text, at, size, align?: "left" | "right" }; text is always white.
 import { writeFileSync } from "node:fs";
 import { runFfmpeg } from "../video/ffmpeg.js";
 import { openScratchFile } from "../video/scratchFile.js";
@@ -15,12 +16,12 @@ export const DRAW_SCRIPT = "ass=/dev/fd/4:fontsdir=.:shaping=complex";
 const hex = (byte) => Math.round(byte).toString(16).padStart(2, "0");
 const tenths = (value) => Math.round(value * 10) / 10;
 
-function tagsOf({ path, colour, opacity = 1, text, at = [0, 0], size, align = "centre" }, paint) {
+function tagsOf({ path, colour, opacity = 1, edge, text, at = [0, 0], size, align = "centre" }, paint) {
   const place = `\\pos(${tenths(at[0])},${tenths(at[1])})`;
   if (text) return `{${place}\\an${ALIGNMENT[align]}\\fs${tenths(size * FONT.linePerEm)}}${text}`;
   const [red, green, blue] = paint(colour).map(hex);
   const alpha = opacity < 1 ? `\\1a&H${hex(255 * (1 - opacity))}&` : "";
-  return `{${place}\\c&H${blue}${green}${red}&${alpha}${IN_EIGHTHS}}${path}`;
+  return `{${place}\\c&H${blue}${green}${red}&${alpha}${edge ? `\\bord${edge}` : ""}${IN_EIGHTHS}}${path}`;
 }
 
 /** Subtitle times are in hundredths of a second, so a frame's drawing starts half a frame early to be safely on it. */
@@ -48,8 +49,8 @@ Kerning: yes
 YCbCr Matrix: ${onVideo ? "TV.601" : "None"}
 
 [V4+ Styles]
-Format: Name, Fontname, Fontsize, PrimaryColour, ScaleX, ScaleY, BorderStyle, Outline, Shadow, Alignment
-Style: Default,${FONT.family},20,&H00FFFFFF,100,100,1,0,0,7
+Format: Name, Fontname, Fontsize, PrimaryColour, OutlineColour, ScaleX, ScaleY, BorderStyle, Outline, Shadow, Alignment
+Style: Default,${FONT.family},20,&H00FFFFFF,&H701E1C1C,100,100,1,0,0,7
 
 [Events]
 Format: Layer, Start, End, Style, Text

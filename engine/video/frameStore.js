@@ -28,8 +28,6 @@ export function decodeArguments(clip, beforeInput = []) {
   return [...input, "-map", "0:V:0", "-fps_mode", "passthrough"];
 }
 
-export const openFrameFile = openScratchFile;
-
 /** Real times from 0 that always rise: a frame with no timestamp, or one out of order, follows the frame before. */
 function realTimes(playedMs, clip) {
   const times = [];

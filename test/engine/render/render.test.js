@@ -3,7 +3,7 @@ import assert from "node:assert/strict";
 import { mkdirSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { drawClip, trackOf } from "../../../drawn/index.js";
 import { drawOutputs } from "../../../engine/outputs.js";
 import { skeletonLines } from "../../../engine/render/figure.js";
@@ -19,7 +19,7 @@ import { countColour, decoded, likestOf, rgbOf } from "../../support/pictures.js
 
 const { at, make } = scratchFolder();
 const { path: cleanPath, truth } = await drawClip(SMALL_DELIVERY);
-const track = trackOf(SMALL_DELIVERY);
+const track = { ...trackOf(SMALL_DELIVERY), bounds: [0, 0, 640, 360] };
 const { bfc, ffc, release } = truth.moments;
 const MOMENT_PILL = "#5856D6";
 const PLACE = "+51.5334-000.1255/";
@@ -132,7 +132,7 @@ test("a key frame's crop holds all of the bowler that the picture does", () => {
   const poses = fc.array(fc.array(fc.tuple(share, share), { minLength: 2 }), { minLength: 1, maxLength: 3 });
   const holdsEachPose = (width, height, shares) => {
     const inPixels = shares.map((pose) => pose.map(([x, y]) => [x * width, y * height]));
-    return cropsAround(inPixels, { width, height }).every((crop, index) =>
+    return cropsAround(inPixels, [0, 0, width, height]).every((crop, index) =>
       inPixels[index].every(
         ([x, y]) =>
           x >= crop.x - 0.01 &&

@@ -7,7 +7,7 @@ import { assertNear } from "../../support/assertNear.js";
 import { ffmpeg, scratchFolder } from "../../support/phoneFiles.js";
 import { decoded, difference, thumbnail } from "../../support/pictures.js";
 
-const { FOOTAGE_DIR } = process.env;
+const FOOTAGE_DIR = process.env.FOOTAGE_DIR;
 const options = { skip: !FOOTAGE_DIR && "FOOTAGE_DIR is not set" };
 const real = (name) => join(FOOTAGE_DIR, "containers", name);
 const { make } = scratchFolder();

@@ -26,3 +26,6 @@ export const DETAIL_ACTIONS = [AnalysisActions];
 
 /** Whose analyses are listed and made: `{ workspaceId, subjectUserId }`, each optional. */
 export { useAnalysisScope } from "./state/workspaces";
+
+/** Shows and changes that scope. With `oneBowler`, it must name one. */
+export { default as ScopePicker } from "./components/academy/ScopePicker";

@@ -8,6 +8,7 @@ import IconButton from "../components/IconButton";
 import LoadingState from "../components/LoadingState";
 import QueryState from "../components/QueryState";
 import Screen from "../components/Screen";
+import { ScopePicker } from "../slots";
 import { cancelAnalysis, deleteAnalysis, discardUpload } from "../state/analysisActions";
 import { routeTo, useAnalysisFeed } from "../state/useAnalysisFeed";
 
@@ -49,6 +50,7 @@ export default function HistoryScreen({ navigation }) {
   return (
     <Screen
       title={t("common.tabs.history")}
+      header={<ScopePicker />}
       scroll={false}
       className="px-0"
       right={<IconButton icon="add" size={26} tone="action" label={t("newAnalysis.title")} onPress={film} />}

@@ -9,7 +9,7 @@ import IconButton from "../components/IconButton";
 import ClipSlot from "../components/newAnalysis/ClipSlot";
 import TierChoice, { costOf } from "../components/newAnalysis/TierChoice";
 import Screen from "../components/Screen";
-import { NEW_ANALYSIS_NOTES, useAnalysisScope } from "../slots";
+import { NEW_ANALYSIS_NOTES, ScopePicker, useAnalysisScope } from "../slots";
 import { refreshUser, useAccount, useUser } from "../state/account";
 import { setIntake, useClipIntake } from "../state/clipIntake";
 import { SLOT_VIEWS, submitDraft, useClipOutbox } from "../state/clipOutbox";
@@ -69,6 +69,9 @@ export default function NewAnalysisScreen({ navigation }) {
       right={<IconButton icon="help" label={t("guide.title")} onPress={() => navigation.navigate("FilmingGuide")} />}
       footer={
         <>
+          {NEW_ANALYSIS_NOTES.map((Note, position) => (
+            <Note key={position} />
+          ))}
           <AppText variant="caption" className="text-center">
             {costOf(t, tier, user).sentence}
           </AppText>
@@ -82,6 +85,7 @@ export default function NewAnalysisScreen({ navigation }) {
         </>
       }
     >
+      <ScopePicker oneBowler />
       {showSlot("side")}
       <TierChoice tier={tier} user={user} onChange={setTier} />
       <View className="gap-2">
@@ -92,9 +96,6 @@ export default function NewAnalysisScreen({ navigation }) {
           .filter((slot) => slot !== "side")
           .map(showSlot)}
       </View>
-      {NEW_ANALYSIS_NOTES.map((Note, position) => (
-        <Note key={position} />
-      ))}
     </Screen>
   );
 }

@@ -17,16 +17,9 @@ import { formatDate } from "../utils/dates";
 
 const BLOCKED_REASONS = ["payment_required", "pro_limit_reached"];
 
-/** Why the analysis was blocked, for as long as it would still be. */
-function Blocked({ user, onBack }) {
+function WhyBlocked({ user }) {
   const { t } = useTranslation();
-  if (whoPays("full", user)) {
-    return (
-      <Notice tone="good" text={t("store.unblocked")}>
-        <Button label={t("common.continue")} onPress={onBack} />
-      </Notice>
-    );
-  }
+  if (whoPays("full", user)) return <Notice tone="good" text={t("store.unblocked")} />;
   const { periodEnd } = user.entitlement;
   const words = { max: PRO_FULL_PER_PERIOD, date: periodEnd && formatDate(periodEnd) };
   return <Notice tone="warning" text={t(`store.blocked.${whyUnpaid("full", user)}`, words)} />;
@@ -49,11 +42,13 @@ export default function StoreScreen({ route, navigation }) {
   const user = useUser();
   const config = useQuery(serverConfigQuery);
   const pretend = billing.store === "local";
+  const sentHere = BLOCKED_REASONS.includes(route.params?.reason);
+  const goOn = sentHere && whoPays("full", user) && <Button label={t("common.continue")} onPress={navigation.goBack} />;
   useEffect(() => void refreshUser(), []);
 
   return (
-    <Screen title={t("store.title")} onRefresh={refreshUser}>
-      {BLOCKED_REASONS.includes(route.params?.reason) && <Blocked user={user} onBack={navigation.goBack} />}
+    <Screen title={t("store.title")} onRefresh={refreshUser} footer={goOn}>
+      {sentHere && <WhyBlocked user={user} />}
       <WaitingReceipts />
       <BalanceCard user={user} />
       <QueryState query={config}>

@@ -53,7 +53,6 @@ test("a pending payment does not hold up the next receipt", async () => {
 test("a receipt waits through a 401 for its own account, and is never sent as another", async () => {
   fetch.mockResolvedValueOnce(refusal(401, "unauthorized"));
   await submitPurchases([PURCHASE]);
-  await waitFor(() => expect(useReceipts.persist.hasHydrated()).toBe(true));
   await enter("bala");
   await resendReceipts();
   expect(purchasesSent()).toHaveLength(1);

@@ -18,7 +18,7 @@ export default function Chooser({ label, options, value, onChange, extra }) {
       <Touchable
         aria-label={`${label}: ${chosen.title}`}
         onPress={() => setOpen(true)}
-        className="max-w-full flex-row items-center gap-2 rounded-full bg-white/70 px-4"
+        className="min-w-24 shrink flex-row items-center gap-1.5 rounded-full bg-white/70 px-3"
       >
         <Icon name={chosen.icon} size={18} tone="action" />
         <AppText variant="label" numberOfLines={1} className="shrink">

@@ -34,7 +34,7 @@ export default function WorkspaceSwitcher({ oneBowler }) {
   ];
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row gap-2">
       <Chooser
         label={t("academy.workspace")}
         options={workspaces}

@@ -10,9 +10,6 @@ function toLatinDigit(character) {
 
 export const latinDigits = (typed) => Array.from(typed.replace(INVISIBLE_MARKS, ""), toLatinDigit).join("");
 
-/** Typed text with its digits in Latin script, and without the invisible marks that pasting brings. */
-export const withLatinDigits = (typed) => Array.from(typed.replace(INVISIBLE_MARKS, ""), toLatinDigit).join("");
-
 /**
  * Reads a number as people type it: in any of those scripts, with stray spaces, a decimal point or comma, or one of
  * `units` after it. Returns `{ value }`, or `{ problem }`: "empty", "split" (as in "1 30" or "1:30") or "not_a_number".

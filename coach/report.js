@@ -48,8 +48,11 @@ export function writeReport({ measurements, lang, startDate }) {
   });
 }
 
-/** The `plan` and `drills` of a report, fitted to the bowler's training log. */
-export function adaptReport({ reportLang, findings, plan: { startDate } }, { log, today }) {
+/** A report with its plan fitted to the bowler's training log. */
+export function adaptReport(report, { log, today }) {
+  const { startDate } = report.plan;
   const weeks = adaptWeeks({ startDate, log, today });
-  return removeForbiddenDeep(planAndDrills({ findings, startDate, weeks }, coachWords(reportLang).t));
+  const { t } = coachWords(report.reportLang);
+  const { plan, drills } = removeForbiddenDeep(planAndDrills({ findings: report.findings, startDate, weeks }, t));
+  return { ...report, drills, plan: { ...report.plan, ...plan } };
 }

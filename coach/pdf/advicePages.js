@@ -39,11 +39,13 @@ export function drawFindings(sheet, { findings, drills }, { t }) {
   }
 }
 
+/** Room for a whole week, so that each can be printed and pinned up alone. */
+const WEEK_HEIGHT = 560;
 const DAY_WIDTH = 40;
 const SESSION_WIDTH = (WIDTH - DAY_WIDTH) / 2;
 
 function drawWeek(sheet, { week, focus, adaptation }, sessions, t) {
-  sheet.need(130);
+  sheet.need(WEEK_HEIGHT);
   sheet.block([STYLES.strong, t("plan.week", { week })], [STYLES.body, [focus, adaptation].filter(Boolean).join(" ")]);
   for (let day = 1; day <= 7; day += 1) {
     const cells = sessions
@@ -62,7 +64,7 @@ function drawWeek(sheet, { week, focus, adaptation }, sessions, t) {
 }
 
 export function drawPlan(sheet, { plan }, { t }) {
-  sheet.heading(t("report.plan"), 170);
+  sheet.heading(t("report.plan"), WEEK_HEIGHT + 40);
   sheet.block([STYLES.body, plan.workload]);
   for (const week of plan.weeks) drawWeek(sheet, week, plan.sessions, t);
   sheet.heading(t("report.nutrition"));

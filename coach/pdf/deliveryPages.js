@@ -3,10 +3,10 @@ import { MARGIN, STYLES, WIDTH } from "./sheet.js";
 
 const GUTTER = 10;
 const FRAME_WIDTH = (WIDTH - 2 * GUTTER) / 3;
-const TALLEST_FRAME = 200;
+const TALLEST_FRAME = 210;
 
 /** `images` maps each key frame's URL to its JPEG. */
-export function drawKeyFrames(sheet, { clips }, images, words) {
+export function drawKeyFrames(sheet, { clips }, words, images) {
   const { doc } = sheet;
   const shown = clips.filter(({ keyFrames }) => keyFrames.length > 0);
   shown.forEach(({ view, keyFrames }, clipIndex) => {

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { inLanguage } from "../../rules/wording.js";
 import { removeForbiddenDeep } from "../forbidden.js";
 import { coachWords } from "../say.js";
@@ -47,11 +48,10 @@ export async function reportPdf({ analysis, bowlerName, date, readImage }) {
 
   const sheet = openSheet({ title: words.t("report.title"), lang: lang === "hinglish" ? "hi-Latn" : lang });
   drawHead(sheet, shown, { bowlerName, date }, words);
-  drawScorecard(sheet, shown, words);
-  drawFindings(sheet, shown, words);
-  drawKeyFrames(sheet, shown, images, words);
-  drawMeasurements(sheet, shown, words);
-  drawPlan(sheet, shown, words);
-  drawDrills(sheet, shown, words);
+  for (const draw of [drawScorecard, drawFindings, drawKeyFrames, drawMeasurements, drawPlan, drawDrills]) {
+    // Shaping text is slow, so a server gets to answer others between the sections.
+    await setImmediate();
+    draw(sheet, shown, words, images);
+  }
   return sheet.finish((page, pages) => words.t("report.page", { page, pages }));
 }

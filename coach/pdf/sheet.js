@@ -1,5 +1,5 @@
 import { createRequire } from "node:module";
-import PDFDocument from "pdfkit";
+import PdfKit from "pdfkit";
 
 const require = createRequire(import.meta.url);
 const fontFile = (weight) =>
@@ -33,7 +33,7 @@ const printable = (text) => text.replaceAll("±", "+/-").replace(/\S+/gu, (word)
 
 /** An A4 document that is written from top to bottom, in rows that are never split across pages. */
 export function openSheet({ title, lang }) {
-  const doc = new PDFDocument({
+  const doc = new PdfKit({
     size: "A4",
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 14 },
     font: FONTS.regular,
@@ -42,9 +42,9 @@ export function openSheet({ title, lang }) {
     info: { Title: title },
   });
 
-  const use = ({ font, size, colour = COLOURS.ink }) => doc.font(FONTS[font]).fontSize(size).fillColor(colour);
+  const applyStyle = ({ font, size, colour = COLOURS.ink }) => doc.font(FONTS[font]).fontSize(size).fillColor(colour);
   const heightOf = ({ width, lines }) =>
-    lines.reduce((sum, [style, text]) => sum + use(style).heightOfString(printable(text), { width }), 0);
+    lines.reduce((sum, [style, text]) => sum + applyStyle(style).heightOfString(printable(text), { width }), 0);
 
   /** Starts a new page unless `height` points are left on this one. */
   function need(height) {
@@ -58,7 +58,7 @@ export function openSheet({ title, lang }) {
     const top = doc.y;
     for (const { x = 0, width, align, lines } of cells) {
       doc.y = top;
-      for (const [style, text] of lines) use(style).text(printable(text), MARGIN + x, doc.y, { width, align });
+      for (const [style, text] of lines) applyStyle(style).text(printable(text), MARGIN + x, doc.y, { width, align });
     }
     doc.y = top + height + after;
     if (rule) doc.rect(MARGIN, doc.y - after / 2, WIDTH, 0.5).fill(COLOURS.line);
@@ -80,7 +80,7 @@ export function openSheet({ title, lang }) {
     for (let page = 0; page < count; page += 1) {
       doc.switchToPage(page);
       doc.page.margins.bottom = 0;
-      use(STYLES.note).text(footer(page + 1, count), MARGIN, doc.page.height - MARGIN, {
+      applyStyle(STYLES.note).text(footer(page + 1, count), MARGIN, doc.page.height - MARGIN, {
         width: WIDTH,
         align: "center",
       });

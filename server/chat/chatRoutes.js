@@ -32,7 +32,11 @@ const ASK = {
       .trim()
       .min(1, "Write a question")
       .max(LONGEST_QUESTION, `A message has at most ${LONGEST_QUESTION} characters`),
-    today: z.iso.date().optional().describe("The user's local date; the server's if left out"),
+    today: z.iso
+      .date()
+      .startsWith("2", "This is not today's date")
+      .optional()
+      .describe("The user's local date; the server's if left out"),
   }),
 };
 

@@ -11,5 +11,5 @@ export async function withAdaptedPlan(db, userId, row) {
   if (!row.report || row.subjectUserId !== userId) return row;
   if (!(await loadUser(db, userId)).entitlement.proActive) return row;
   const log = await listSessions(db, userId, { fromDay: row.report.plan.startDate });
-  return { ...row, report: { ...row.report, ...adaptReport(row.report, { log, today: localDay(new Date()) }) } };
+  return { ...row, report: adaptReport(row.report, { log, today: localDay(new Date()) }) };
 }

@@ -2,5 +2,9 @@ import { writeReport } from "../../coach/report.js";
 import { localDay } from "../../rules/calendarDays.js";
 
 /** The report for an analysis row, or null with nothing to score. A rewritten report keeps its plan's start date. */
-export const reportOn = ({ reportLang, report }, measurements) =>
-  writeReport({ measurements, lang: reportLang, startDate: report?.plan.startDate ?? localDay(new Date()) });
+export function reportOn({ id, reportLang, report: earlier }, measurements) {
+  const startDate = earlier?.plan.startDate ?? localDay(new Date());
+  const report = writeReport({ measurements, lang: reportLang, startDate });
+  // An analysis has one plan, which shares its id.
+  return report && { ...report, plan: { id, analysisId: id, ...report.plan } };
+}

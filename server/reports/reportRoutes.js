@@ -36,7 +36,7 @@ async function upgrade(trx, userId, analysisId) {
 
   // The report is created now, so it takes today's report language.
   const { reportLang } = await loadUser(trx, userId);
-  const report = reportOn({ reportLang }, analysis.result.measurements);
+  const report = reportOn({ id: analysisId, reportLang }, analysis.result.measurements);
   if (!report) throw new ApiError(409, "nothing_to_score", wording("en").reason("nothing_to_score"));
   await changeAnalysis(trx, analysisId, {
     ...(await reserve(trx, { userId, tier: "full", analysisId })),

@@ -49,7 +49,7 @@ test("the reply is in the language of the question, not of the report", async ()
 });
 
 test("the plan is read for the day or week that is asked about", async () => {
-  assert.match(await reply("what do I do tomorrow"), /week 1, day 2[^]*Drop-and-stick landing: 2 × 4 reps, rest 90 s/);
+  assert.match(await reply("what do I do tomorrow"), /week 1, day 2[^]*Drop-and-stick landing: 2 × 4 reps, rest 90\ss/);
   assert.match(await reply("whats my plan next week"), /^Week 2:[^]*24 balls/);
   assert.match(await reply("teesre hafte ka plan kya hai"), /^Hafta 3:/);
   assert.match(await reply("what is on today", { ...FULL, today: "2027-02-03" }), /plan is over/);

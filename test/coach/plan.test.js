@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { DRILLS_FOR_GAP } from "../../coach/drills.js";
 import { adaptWeeks } from "../../coach/plan/adaptWeeks.js";
 import { buildPlan } from "../../coach/plan/buildPlan.js";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { CATEGORIES } from "../../coach/bands.js";
 import { writeReport } from "../../coach/report.js";
 import { LANGUAGES } from "../../rules/wording.js";

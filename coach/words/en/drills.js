@@ -101,7 +101,7 @@ export default {
   },
   low_bounds: {
     name: "Low, long bounds",
-    how: "Jog in and bound over a flat marker, travelling forward rather than up. Land on your back foot and run on. No ball.",
+    how: "Jog in and bound over a flat marker, travelling forward rather than up. Land on your back foot and run on, without bowling.",
   },
   run_throughs: {
     name: "Run-throughs",

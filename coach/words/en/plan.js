@@ -3,7 +3,7 @@ export default {
   day: "Day {{day}}",
   slots: { morning: "Morning", evening: "Evening" },
   dose: "{{sets}} × {{reps}}",
-  rest: "rest {{seconds}} s",
+  rest: "rest {{seconds}}\u00a0s",
   sessions: {
     bowling: "Bowling",
     ground: "Running and jumps",

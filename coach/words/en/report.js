@@ -84,8 +84,8 @@ export default {
       gap: "When the chest stays back, the arm has to do the work alone. Drive it over your front leg.",
     },
     falling_away: {
-      name: "Staying tall",
-      strength: "You stay tall, so your effort goes toward the stumps.",
+      name: "Sideways balance",
+      strength: "That much lean is usual for a fast bowler, and keeps your effort going toward the stumps.",
       gap: "Falling away sends your effort off to the side and makes your line harder to repeat.",
     },
     arm_timing: {

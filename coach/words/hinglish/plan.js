@@ -3,7 +3,7 @@ export default {
   day: "Din {{day}}",
   slots: { morning: "Subah", evening: "Shaam" },
   dose: "{{sets}} × {{reps}}",
-  rest: "aaram {{seconds}} s",
+  rest: "aaram {{seconds}}\u00a0s",
   sessions: {
     bowling: "Bowling",
     ground: "Running aur jumps",

@@ -84,8 +84,8 @@ export default {
       gap: "Chest peeche reh jaye to saara kaam haath ko akele karna padta hai. Chest ko front leg ke upar se aage le jao.",
     },
     falling_away: {
-      name: "Seedha rehna",
-      strength: "Aap seedhe rehte ho, isliye zor stumps ki taraf jaata hai.",
+      name: "Side ka balance",
+      strength: "Fast bowler mein itna jhukav normal hai, aur ismein zor stumps ki taraf hi jaata hai.",
       gap: "Side mein girne se zor bagal mein chala jaata hai aur ek hi line pakadna mushkil hota hai.",
     },
     arm_timing: {

@@ -20,13 +20,12 @@ export default function KeyFramePairs({ before, after }) {
   if (!view) return null;
 
   const frame = (analysis, side, moment) => {
-    const { keyFrames, width, height } = clipFrom(analysis, view);
+    const { keyFrames } = clipFrom(analysis, view);
     return (
       <View className="flex-1">
         <KeyFrameImage
           url={keyFrames.find(({ eventType }) => eventType === moment)?.imageUrl}
           label={`${t(`coach.compare.${side}`)}: ${words.moment(moment)}`}
-          aspectRatio={width > height ? 4 / 3 : 3 / 4}
           className="rounded-control"
         />
       </View>

@@ -11,15 +11,21 @@ import Scorecard from "./Scorecard";
 const LOOKS = { gap: { icon: "construct", tone: "warning" }, strength: { icon: "checkmark", tone: "good" } };
 
 function Finding({ finding: { kind, title, text, drillIds }, drills, subtitle }) {
+  const { t } = useTranslation();
   return (
     <GlassCard className="gap-2">
       <ListRow {...LOOKS[kind]} title={title} subtitle={subtitle} />
       <AppText>{text}</AppText>
-      <View>
-        {drillIds.map((id) => (
-          <DrillRow key={id} drill={drills.find((drill) => drill.id === id)} />
-        ))}
-      </View>
+      {drillIds.length > 0 && (
+        <View>
+          <AppText variant="caption" className="pb-1">
+            {t("coach.report.drills")}
+          </AppText>
+          {drillIds.map((id) => (
+            <DrillRow key={id} drill={drills.find((drill) => drill.id === id)} />
+          ))}
+        </View>
+      )}
     </GlassCard>
   );
 }

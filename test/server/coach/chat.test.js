@@ -46,6 +46,7 @@ test("a resent message gets its first reply and counts once, even when it was th
 test("a refused message is not counted", async () => {
   const bowler = await server.signIn();
   for (const text of ["  ", "a".repeat(1001), "nul\0"]) assert.equal((await ask(bowler, text)).status, 400);
+  assert.equal((await ask(bowler, "my streak", { today: "9999-12-31" })).status, 400);
   assert.equal((await ask(bowler, "hi", { analysisId: crypto.randomUUID() })).status, 404);
   assert.equal(await used(bowler), 0);
 });

@@ -107,7 +107,9 @@ test("a hard week eases the next one, for a Pro bowler's own eyes only", async (
   assert.deepEqual(await planFor(bowler), plan);
 
   await bowler.givePro();
-  assert.match((await planFor(bowler)).weeks[1].adaptation, /Made easier/);
+  const adapted = await planFor(bowler);
+  assert.equal(adapted.id, id);
+  assert.match(adapted.weeks[1].adaptation, /Made easier/);
   assert.match(pdfText((await bowler.get(`/analyses/${id}/report.pdf`)).body), /Made easier/);
   assert.deepEqual(await planFor(owner), plan);
 });

@@ -70,7 +70,7 @@ test("a plan session fills the logger in, and is linked to what is saved", async
   await press("Start timer");
   expect(screen.getByText("2 × 6 · rest 60 s")).toBeTruthy();
   await press("Add six balls");
-  expect(screen.getByText("That is all the bowling planned for today.")).toBeTruthy();
+  expect(screen.getByText("Today's planned bowling is done.")).toBeTruthy();
   await press("Finish");
   await press("5, Moderate", "radio");
   await press("Save");

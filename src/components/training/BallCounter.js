@@ -8,7 +8,6 @@ import { firmTap } from "../../utils/haptics";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
 import Icon from "../Icon";
-import Notice from "../Notice";
 import Touchable from "../Touchable";
 import { oversText } from "./trainingWords";
 
@@ -34,6 +33,8 @@ export default function BallCounter({ timer }) {
   const { t } = useTranslation();
   const balls = ballsCounted(timer);
   const planned = timer.plan?.balls;
+  // Said on the button itself, so that nothing moves under the thumb.
+  const planDone = planned > 0 && balls >= planned;
   return (
     <GlassCard className="grow gap-2 p-3">
       <View className="flex-row items-center gap-2 px-1">
@@ -53,18 +54,19 @@ export default function BallCounter({ timer }) {
           <AppText variant="caption">{oversText(balls)}</AppText>
         </View>
       </View>
-      {planned > 0 && balls >= planned && <Notice tone="good" text={t("training.counter.planDone")} />}
       <View className="min-h-[168px] grow gap-2">
         <Touchable
           aria-label={t("training.counter.addBall")}
           haptic={firmTap}
-          className="grow items-center rounded-card bg-action-ink"
+          className={classes("grow items-center rounded-card px-2", planDone ? "bg-hint-ink" : "bg-action-ink")}
           onPress={() => count(1)}
         >
           <AppText variant="display" className="select-none text-[56px] leading-[64px] text-white">
             +1
           </AppText>
-          <AppText className="select-none text-white">{t("training.counter.hint")}</AppText>
+          <AppText className="select-none text-center text-white">
+            {t(planDone ? "training.counter.planDone" : "training.counter.hint")}
+          </AppText>
         </Touchable>
         <View className="flex-row gap-2">
           <Touchable

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
 import Pill from "../Pill";
+import { exerciseText } from "./trainingWords";
 
 /** What the training plan asks of this session. */
 export default function PlannedWork({ plan }) {
@@ -14,7 +15,7 @@ export default function PlannedWork({ plan }) {
       {plan.exercises?.map((exercise, position) => (
         <View key={position}>
           <AppText variant="label">{exercise.name}</AppText>
-          <AppText variant="caption">{t("training.plan.exercise", exercise)}</AppText>
+          <AppText variant="caption">{exerciseText(exercise)}</AppText>
         </View>
       ))}
     </GlassCard>

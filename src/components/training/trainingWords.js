@@ -53,3 +53,7 @@ export function weekName(monday, today) {
   if (monday === mondayOf(today)) return i18n.t("training.week.this");
   return shiftDay(monday, 7) === mondayOf(today) ? i18n.t("training.week.last") : null;
 }
+
+/** "3 × 6 balls · rest 180 s", or for one unbroken stretch only its length. */
+export const exerciseText = (exercise) =>
+  exercise.restSec > 0 ? i18n.t("training.plan.exercise", exercise) : exercise.reps;

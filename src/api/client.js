@@ -1,8 +1,10 @@
+import { Platform } from "react-native";
+
 const TIMEOUT_MS = 15_000;
 
 /** The server's address. The web build is served by the server itself, so there it may be left unset. */
 export const serverAddress = () =>
-  (process.env.EXPO_PUBLIC_API_URL || globalThis.location?.origin || "").replace(/\/+$/, "");
+  (process.env.EXPO_PUBLIC_API_URL || (Platform.OS === "web" ? location.origin : "")).replace(/\/+$/, "");
 
 /** Makes a path, or a media link from the server, absolute. */
 export const serverUrl = (path) => (/^https?:/.test(path) ? path : serverAddress() + path);

@@ -3,8 +3,8 @@ import GlassCard from "./GlassCard";
 import Icon from "./Icon";
 import ListRow from "./ListRow";
 
-/** A card whose heading row opens and closes it. `footer` shows either way. Other props are ListRow's. */
-export default function FoldingCard({ open, onToggle, footer, children, ...row }) {
+/** A card whose heading row opens and closes it. `notices` show either way. Other props are ListRow's. */
+export default function FoldingCard({ open, onToggle, notices, children, ...row }) {
   return (
     <GlassCard className="p-3">
       <ListRow
@@ -13,8 +13,8 @@ export default function FoldingCard({ open, onToggle, footer, children, ...row }
         onPress={onToggle}
         right={<Icon name={open ? "chevron-up" : "chevron-down"} size={20} tone="hint" />}
       />
+      {notices}
       {open && <View className="gap-3">{children}</View>}
-      {footer}
     </GlassCard>
   );
 }

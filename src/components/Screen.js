@@ -48,6 +48,7 @@ export default function Screen({
   scroll = true,
   onRefresh,
   scrollRef,
+  scrollProps,
   className,
   children,
 }) {
@@ -81,6 +82,7 @@ export default function Screen({
           {scroll ? (
             <ScrollView
               ref={scrollRef}
+              {...scrollProps}
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="grow"
               refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SAMPLE_ID, useAnalysis } from "../api/analyses";
 import { useAnalysisCaption } from "../components/analysis/AnalysisRow";
@@ -7,6 +7,7 @@ import ClipChoice from "../components/detail/ClipChoice";
 import DetailTabs, { isLocked } from "../components/detail/DetailTabs";
 import KeyFramesTab from "../components/detail/KeyFramesTab";
 import MeasurementsTab from "../components/detail/MeasurementsTab";
+import { useTabScroll } from "../components/detail/useTabScroll";
 import EmptyState from "../components/EmptyState";
 import ErrorState from "../components/ErrorState";
 import GlassCard from "../components/GlassCard";
@@ -64,7 +65,7 @@ export default function AnalysisDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { id } = route.params;
   const query = useAnalysis(id);
-  const scrollRef = useRef(null);
+  const { scrollRef, scrollProps, switchTab } = useTabScroll();
   const [tab, setTab] = useState(route.params.tab ?? "video");
   const [cue, setCue] = useState({ clipIndex: 0 });
   const gone = query.error?.status === 404;
@@ -73,8 +74,8 @@ export default function AnalysisDetailScreen({ navigation, route }) {
   const sample = id === SAMPLE_ID;
 
   function openTab(name) {
+    if (name !== tab) switchTab(tab, name);
     setTab(name);
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   function show(wanted) {
@@ -116,6 +117,7 @@ export default function AnalysisDetailScreen({ navigation, route }) {
       }
       header={analysis?.status === "done" && <DetailTabs analysis={analysis} tab={tab} onChange={openTab} />}
       scrollRef={scrollRef}
+      scrollProps={scrollProps}
       className="gap-3"
     >
       <QueryState query={{ ...query, data: analysis }}>{content}</QueryState>

@@ -69,12 +69,14 @@ export default function NewAnalysisScreen({ navigation }) {
       right={<IconButton icon="help" label={t("guide.title")} onPress={() => navigation.navigate("FilmingGuide")} />}
       footer={
         <>
-          {NEW_ANALYSIS_NOTES.map((Note, position) => (
-            <Note key={position} />
-          ))}
-          <AppText variant="caption" className="text-center">
-            {costOf(t, tier, user).sentence}
-          </AppText>
+          <View>
+            {NEW_ANALYSIS_NOTES.map((Note, position) => (
+              <Note key={position} />
+            ))}
+            <AppText variant="caption" className="text-center">
+              {costOf(t, tier, user).sentence}
+            </AppText>
+          </View>
           <Button
             label={t("newAnalysis.submit")}
             icon="analytics"

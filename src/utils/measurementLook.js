@@ -5,7 +5,7 @@ export const definitionOf = (code) => MEASUREMENTS.find((measurement) => measure
 
 export const colourOf = (code) => GROUP_COLOURS[definitionOf(code)?.group];
 
-// The readouts that the overlay draws at each moment, and so the ones to show beside its frame.
+// The main angles at each moment, to show beside its frame.
 const AT_MOMENT = {
   bfc: ["back_knee_bfc", "trunk_forward_bfc"],
   ffc: ["front_knee_ffc", "trunk_forward_ffc", "arm_angle_ffc"],

@@ -6,6 +6,8 @@ import { checkClip } from "../../rules/clipLimits";
 import { readClipFacts } from "../../src/utils/clips/clipFacts";
 
 const folder = mkdtempSync(join(tmpdir(), "clip-facts-"));
+// mp4box logs each QuickTime text tag as an invalid box, and then skips it.
+beforeAll(() => jest.spyOn(console, "error").mockImplementation(() => {}));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 function ffmpeg(name, options) {
@@ -38,6 +40,15 @@ test("a slowed Android clip is read at its tagged rate, as text or as the float 
   tagged.writeUInt32BE(FLOAT_TYPE, value - 8);
   tagged.writeFloatBE(240, value);
   expect(await judged(tagged)).toMatchObject(expected);
+});
+
+test("a place of filming stored ahead of the tracks, as Android cameras store it, does not hide them", async () => {
+  const plain = video("plain.mp4", 240, 2);
+  const place = Buffer.from("\0\0\0\x1audta\0\0\0\x12\xa9xyz\0\x06\x15\xc7+1+2/ ", "latin1");
+  const [moov, trak] = ["moov", "trak"].map((box) => plain.lastIndexOf(box) - 4);
+  const located = Buffer.concat([plain.subarray(0, trak), place, plain.subarray(trak)]);
+  located.writeUInt32BE(plain.readUInt32BE(moov) + place.length, moov);
+  expect(await judged(located)).toMatchObject({ refusal: null, fps: 240 });
 });
 
 test("a trim that kept the whole file counts only the part that plays", async () => {

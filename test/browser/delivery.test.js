@@ -8,7 +8,7 @@ import { wording } from "../../rules/wording.js";
 import { waitFor } from "../support/waitFor.js";
 import { openLatestAnalysis, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
 import { frameOnScreen } from "./support/frameOnScreen.js";
-import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
+import { openTab, PHONE, press, seeText, webAppForTests } from "./support/webApp.js";
 
 const SAMPLE_CLIP = join(import.meta.dirname, "../../assets/sample/delivery.mp4");
 const words = wording("en");
@@ -72,7 +72,7 @@ test("check 1: a new user's free pose analysis has an overlay, markers and measu
   }
 
   await press(page, "Report", "tab");
-  await page.getByRole("button", { name: /upgrade|unlock/i }).waitFor();
+  await page.getByRole("button", { name: "Get the full analysis" }).waitFor();
   assert.equal(await page.getByText("Scorecard", { exact: true }).count(), 0);
 });
 
@@ -142,6 +142,15 @@ test("a measurement opens its own frame, and a key frame zooms", async () => {
   await videoLoaded(page);
   await seeFrame(page, rowOf("front_knee_lowest").frameIndex);
   await seeText(page, words.name("front_knee_lowest"));
+
+  await press(page, "Measurements", "tab");
+  await page.getByTestId("run_up_rhythm").scrollIntoViewIfNeeded();
+  await press(page, "Video", "tab");
+  await press(page, "Measurements", "tab");
+  await waitFor(
+    async () => (await page.getByTestId("run_up_rhythm").boundingBox()).y < PHONE.height,
+    "the table to keep its place",
+  );
 
   await press(page, "Key frames", "tab");
   await press(page, "Zoom: Release");

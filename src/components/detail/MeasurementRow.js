@@ -23,7 +23,11 @@ export default function MeasurementRow({ row, onPress, className }) {
         <View className="flex-1 gap-1">
           <AppText variant="label">{words.name(row.code)}</AppText>
           <View className="flex-row flex-wrap gap-1">
-            <Pill tone={valid ? "good" : "warning"} label={t(valid ? "detail.valid" : "detail.unsupported")} />
+            <Pill
+              tone={valid ? "hint" : "warning"}
+              icon={valid ? "checkmark" : "eye-off"}
+              label={t(valid ? "detail.valid" : "detail.unsupported")}
+            />
             <Pill tone="hint" label={words.view(row.sourceView)} />
           </View>
         </View>

@@ -80,7 +80,7 @@ export default function ClipSlot({ slot, open, onToggle }) {
       tone={clip ? "good" : "action"}
       title={t(`newAnalysis.slots.${slot}.title`)}
       subtitle={clip ? describe(t, clip.facts, checked) : t(`newAnalysis.slots.${slot}.gives`)}
-      footer={
+      notices={
         <>
           <IntakeNotice slot={slot} intake={intake} />
           {checked?.notices.map((notice) => (
@@ -101,10 +101,12 @@ export default function ClipSlot({ slot, open, onToggle }) {
           <RateChoice slot={slot} facts={clip.facts} />
         </>
       ) : (
-        <>
-          <FilmingArt slot={slot} label={t("guide.picture")} />
-          <AppText>{t(`guide.views.${slot}`)}</AppText>
-        </>
+        !intake.unsure && (
+          <>
+            <FilmingArt slot={slot} label={t("guide.picture")} />
+            <AppText>{t(`guide.views.${slot}`)}</AppText>
+          </>
+        )
       )}
       <View className="flex-row flex-wrap gap-2">
         <Button

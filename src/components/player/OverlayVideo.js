@@ -1,5 +1,5 @@
 import { useVideoPlayer, VideoView } from "expo-video";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, useWindowDimensions, View } from "react-native";
 import { serverUrl } from "../../api/client";
@@ -7,11 +7,14 @@ import { useOnline } from "../../api/queryClient";
 import AppText from "../AppText";
 import Button from "../Button";
 import Icon from "../Icon";
+import IconButton from "../IconButton";
+import PinchZoom from "../PinchZoom";
 
 const FILL = { width: "100%", height: "100%" };
+const CLOSER = 1.6;
 const MOST_OF_SCREEN_HEIGHT = 0.46;
 
-function Video({ url, playhead, onRetry, onFailed }) {
+function Video({ url, aspectRatio, playhead, onRetry, onFailed }) {
   const { t } = useTranslation();
   const online = useOnline();
   const player = useVideoPlayer(serverUrl(url), (created) => {
@@ -20,6 +23,8 @@ function Video({ url, playhead, onRetry, onFailed }) {
     created.audioMixingMode = "mixWithOthers";
   });
   const [state, setState] = useState(player.status === "readyToPlay" ? "ready" : "loading");
+  const picture = useRef(null);
+  const [zoomed, setZoomed] = useState(false);
   const reportFailure = useEffectEvent(onFailed);
 
   useEffect(() => {
@@ -36,15 +41,28 @@ function Video({ url, playhead, onRetry, onFailed }) {
 
   return (
     <>
-      <VideoView
-        player={player}
-        nativeControls={false}
-        playsInline
-        contentFit="contain"
-        allowsVideoFrameAnalysis={false}
-        style={FILL}
-      />
-      {state !== "ready" && (
+      <PinchZoom ref={picture} aspectRatio={aspectRatio} onZoomed={setZoomed}>
+        {/* Android's default surface cannot be scaled or clipped. */}
+        <VideoView
+          surfaceType="textureView"
+          player={player}
+          nativeControls={false}
+          playsInline
+          contentFit="contain"
+          allowsVideoFrameAnalysis={false}
+          style={FILL}
+        />
+      </PinchZoom>
+      {state === "ready" ? (
+        <IconButton
+          icon={zoomed ? "contract" : "expand"}
+          size={18}
+          colour="white"
+          className="absolute bottom-1 right-1 bg-night/60"
+          label={t(zoomed ? "detail.zoomOut" : "detail.zoomIn")}
+          onPress={() => picture.current.zoomBy(zoomed ? 0 : CLOSER)}
+        />
+      ) : (
         <View className="absolute inset-0 items-center justify-center gap-2 bg-night p-4">
           {state === "loading" && online ? (
             <ActivityIndicator size="large" color="white" aria-label={t("common.loading")} />
@@ -93,6 +111,7 @@ export default function OverlayVideo({ clip, playhead, renewLinks }) {
       <Video
         key={`${attempt} ${clip.overlayUrl}`}
         url={clip.overlayUrl}
+        aspectRatio={clip.width / clip.height}
         playhead={playhead}
         onRetry={retry}
         onFailed={onFailed}

@@ -2,7 +2,7 @@
 import { distance, leanFromUp, toDegrees, turnAt, unwrap } from "../maths/geometry.js";
 import { median, sum } from "../maths/numbers.js";
 import { ANKLES, HEELS, HIPS, KNEES, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
-import { armAngle, isOutside, trunkLean } from "./body.js";
+import { armAngle, isOutside, skeletonConfidence, trunkLean } from "./body.js";
 
 // A landmark's error in leg lengths: what remains when it is seen clearly, and what is added as confidence falls to 0.
 const CLEAR_ERROR = 0.009;
@@ -10,6 +10,8 @@ const DOUBT_ERROR = 0.06;
 const SCATTER_SHARE = 0.45;
 // A bone may look this much longer or shorter than usual before it counts against its joints.
 const BONE_PLAY = 0.15;
+// In degrees: what the joints get wrong together, on a sure skeleton and as the whole of it comes into doubt.
+const [SHARED_ERROR, SKELETON_DOUBT_ERROR] = [1.2, 32];
 const LEAST_CONFIDENCE = 0.2;
 
 export const legJoints = (side) => [HIPS[side], KNEES[side], ANKLES[side]];
@@ -100,6 +102,7 @@ export function angleReader({ joints, read, bones = [], standsOn = [] }, poses, 
         return ((unwrap(read(nudged) - value) / nudge) * jointError(points, joint)) ** 2;
       }),
     );
-    return { value, error: Math.sqrt(sum(variances)) };
+    const sharedError = SHARED_ERROR + SKELETON_DOUBT_ERROR * (1 - skeletonConfidence(points)) ** 2;
+    return { value, error: Math.sqrt(sum(variances) + sharedError ** 2) };
   };
 }

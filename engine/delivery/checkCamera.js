@@ -15,7 +15,7 @@ const MOST_SAMPLES = 60;
 
 /** The slope of the ground under the last planted feet, in degrees. */
 function groundSlope({ front, back, runUp }, leg) {
-  const plants = [...runUp.slice(-1), back, front].filter((plant) => plant && !plant.outside);
+  const plants = [...runUp.slice(-1), back, front].filter((plant) => plant && !plant.unseen);
   if (plants.some(({ drift }) => drift)) return 0;
   const spots = plants.map(({ heel, toe }) => [(heel[0] + toe[0]) / 2, Math.max(heel[1], toe[1])]);
   if (spots.length < 2 || distance(spots[0], spots.at(-1)) < 0.7 * leg) return 0;

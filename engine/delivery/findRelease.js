@@ -6,21 +6,41 @@ import { ELBOWS, WRISTS } from "../pose/landmarks.js";
 import { armAngle, between, frameGapMs, isOutside } from "./body.js";
 
 // How far the arm turns between the wrist's highest point and release: the ball's downward angle, and the hand's lag.
-const TURN_PAST_TOP = 14;
+const TURN_PAST_TOP = 20;
+const EARLIEST_TOP = 135;
 const TOP_ARC = 42;
+// The most that the arm turns in one swing's time at its fastest, and how far one reading of it may be out.
+const [FASTEST_TURN, ANGLE_NOISE] = [450, 15];
 const LEAST_CONFIDENCE = 0.25;
 
-/** The poses through the swing in which the arm has moved on, with its angle. End-on, time stands in for the angle. */
-function arcOf(poses, { side, direction, sideOn, upMs, downMs, spanMs }) {
-  const arc = [];
-  const margin = frameGapMs(poses, upMs);
-  for (const pose of between(poses, upMs - margin, downMs + margin)) {
-    const angle = sideOn ? armAngle(pose.points, side, direction) : 90 + (180 * (pose.ms - upMs)) / spanMs;
-    const trusted = [WRISTS, ELBOWS].some((pair) => pose.points[pair[side]][2] >= LEAST_CONFIDENCE);
-    if (trusted && !(angle <= arc.at(-1)?.angle))
-      arc.push({ pose, angle, height: -pose.onGround(pose.points[WRISTS[side]])[1] });
+/** The most trusted run of `steps` in which the arm keeps turning one way, at a speed that the swing allows. */
+function steadiestTurn(steps, spanMs) {
+  const chains = [];
+  for (const step of steps) {
+    const follows = ({ last }) => {
+      const turned = step.angle - last.angle;
+      return turned > 0 && turned < ANGLE_NOISE + (FASTEST_TURN * (step.pose.ms - last.pose.ms)) / spanMs;
+    };
+    const best = maxBy(chains.filter(follows), ({ trust }) => trust) ?? { trust: 0, steps: [] };
+    chains.push({ last: step, trust: best.trust + step.confidence, steps: [...best.steps, step] });
   }
-  return arc;
+  return maxBy(chains, ({ trust }) => trust)?.steps ?? [];
+}
+
+/** The wrist's path through the swing, with the arm's angle. End-on, time stands in for the angle. */
+function arcOf(poses, { side, direction, sideOn, upMs, downMs, spanMs }) {
+  const margin = frameGapMs(poses, upMs) + spanMs / 10;
+  const steps = between(poses, upMs - margin, downMs + margin).map((pose) => ({
+    pose,
+    angle: sideOn ? armAngle(pose.points, side, direction) : 90 + (180 * (pose.ms - upMs)) / spanMs,
+    height: -pose.onGround(pose.points[WRISTS[side]])[1],
+    // A wrist just above the picture is still placed well enough by its elbow.
+    confidence: pose.points[(isOutside(pose.points[WRISTS[side]]) ? ELBOWS : WRISTS)[side]][2],
+  }));
+  return steadiestTurn(
+    steps.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE),
+    spanMs,
+  );
 }
 
 /** Returns release as { ms, errorMs }, and when the arm passed level on its way up. Either is missing if it was not seen. */
@@ -35,18 +55,21 @@ export function findRelease(poses, swing) {
     );
   const highest = arc.indexOf(maxBy(arc, ({ height }) => height));
   const top = arc.filter(({ angle }, i) => Math.abs(i - highest) <= 1 || Math.abs(angle - angles[highest]) <= TOP_ARC);
-  if (top.length < 3) return {};
+  if (top.length < 2) return {};
 
   const fit = fitParabola(
     top.map(({ angle }) => angle),
     top.map(({ height }) => height),
   );
-  const topAngle = fit.acceleration < 0 ? clamp(fit.turnsAt, top[0].angle, top.at(-1).angle) : angles[highest];
-  const releaseAngle = topAngle + TURN_PAST_TOP;
+  const topAngle =
+    top.length > 2 && fit.acceleration < 0 ? clamp(fit.turnsAt, top[0].angle, top.at(-1).angle) : angles[highest];
+  // Where the arm is last seen well past upright and still highest, the top lay between the last two pictures.
+  const releaseAngle = highest === arc.length - 1 && angles.at(-1) > 190 ? angles.at(-1) : topAngle + TURN_PAST_TOP;
   const ms = msAt(releaseAngle);
   const [before, after] = [arc.findLast(({ pose }) => pose.ms <= ms), arc.find(({ pose }) => pose.ms >= ms)];
   const gapMs = after.pose.ms - before.pose.ms;
-  const reached = releaseAngle <= angles.at(-1) + TURN_PAST_TOP / 2;
+  // A wrist that is highest well before the arm is upright was lost on the way, not followed over the top.
+  const reached = topAngle >= EARLIEST_TOP && releaseAngle <= angles.at(-1) + TURN_PAST_TOP / 2;
   if (!reached || gapMs > Math.max(0.35 * swing.spanMs, 1.5 * frameGapMs(poses, ms))) return {};
 
   const doubt = 1 - mean(top.map(({ pose }) => pose.points[WRISTS[swing.side]][2]));

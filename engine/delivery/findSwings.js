@@ -45,8 +45,9 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
     return poses[foot].ms + (lifts[foot] < 0 ? share * (poses[foot + inward].ms - poses[foot].ms) : 0);
   };
   const upMs = levelMs(first, 1);
-  const downMs = Math.max(levelMs(last, -1), lifts[last] > 0 ? top.ms + 0.6 * (top.ms - upMs) : 0);
-  const spanMs = Math.max(40, downMs - upMs);
+  // The arm falls about as fast as it rose, even where it is lost from sight.
+  const downMs = Math.max(levelMs(last, -1), top.ms + 0.7 * (top.ms - upMs));
+  const spanMs = Math.max(1, downMs - upMs);
   const cutShort = poses.at(-1).ms < downMs + spanMs / 2;
   const later = (sign) => (cutShort ? Math.max(sign, UNSEEN) : sign);
   const most = (among, value) => Math.max(...among.map((pose) => value(pose)));
@@ -60,7 +61,7 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
   const height = ({ points }) =>
     (middleOf(points, HIPS)[1] - Math.min(...SHOULDERS.map((at) => points[at][1]))) / trunk;
   const behind = most(poses.slice(first, peak + 1), (pose) => -ahead(pose));
-  const inFront = most(poses.slice(peak, last + 1), ahead);
+  const inFront = most(between(poses, top.ms, Math.max(poses[last].ms, downMs + spanMs / 4)), ahead);
   const sideOn = most(between(poses, upMs - spanMs, top.ms), ankleGap) / legLength(lead) > SIDE_ON_STRIDE;
 
   const signs = {

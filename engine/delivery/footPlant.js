@@ -1,64 +1,96 @@
 // One foot's stay on the ground. Starting from a stretch in which it is surely planted, contact is when heel or toe
-// arrives at its planted spot, and toe-off is when the toe leaves it. Distances are in leg lengths.
+// comes down to its resting place, and toe-off is when the toe leaves it. Distances are in leg lengths.
 import { robustSlope } from "../maths/fitting.js";
-import { clamp, maxBy, mean, median, minBy } from "../maths/numbers.js";
+import { distance } from "../maths/geometry.js";
+import { clamp, mean, median, minBy, quantile } from "../maths/numbers.js";
 import { ANKLES, HEELS, TOES } from "../pose/landmarks.js";
-import { between, frameGapMs, isOutside, nearestPose, SIDES } from "./body.js";
+import { aheadOfHips, between, frameGapMs, isOutside, nearestPose, SIDES } from "./body.js";
 
-// Landmarks wander by about NEAR on a foot that is still, so the time is read between NEAR and FAR and carried on.
-const [NEAR, FAR, GONE] = [0.055, 0.12, 0.3];
-const CARRY = { landing: 0.5, leaving: 0.4 };
-const MOST_CARRY_MS = 18;
-// A foot that is away for less than this was only mistaken for the other one.
-const LONGEST_SLIP_MS = 75;
+// A real foot rolls and slides while it is planted, so a gap `along` the ground counts for less than one above it.
+// Landmarks wander on a still foot, so the time is read where the gap passes `near` and twice that, and carried on.
+export const P = {
+  landing: { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 1 },
+  leaving: { parts: ["toe"], along: 0.45, near: 0.05, carry: 1.4 },
+  q: 0.5,
+  beside: 0.5,
+};
+const PARTS = { heel: HEELS, toe: TOES, ankle: ANKLES };
+const OTHER_FOOT_HANDICAP = 2;
+const MOST_CARRY_MS = 24;
+const GONE = 0.25;
+// A foot that is away for less than this many swings' time was only mistaken for the other one.
+const LONGEST_SLIP = 0.5;
 // A planted foot that moves faster than this, in leg lengths a second, shows that the camera's movement is not known.
 const MOST_DRIFT = 1.3;
-const LEAST_CONFIDENCE = 0.25;
+const LEAST_SLIDE = 0.08;
+const DRIFTING_ALONG = 0.1;
+const [LEAST_CONFIDENCE, LEAST_PLANTED_CONFIDENCE] = [0.25, 0.4];
+const MOST_OUTSIDE = 0.4;
 
-/** Where heel, toe and ankle rest, and how fast that spot slides through the picture if the pan was not removed. */
-function restingPlace(core, side, leg) {
+const groundTrack = (core, joint, axis) => core.map((pose) => pose.onGround(pose.points[joint])[axis]);
+
+/** How fast a planted foot slides through the picture because the pan was not removed, in pixels a millisecond. */
+function driftOf(core, side, leg) {
   const times = core.map(({ ms }) => ms);
-  const along = (pair, axis) => core.map((pose) => pose.onGround(pose.points[pair[side]])[axis]);
-  const slope = median([HEELS, TOES, ANKLES].map((pair) => robustSlope(times, along(pair, 0))));
+  const slope = median(Object.values(PARTS).map((pair) => robustSlope(times, groundTrack(core, pair[side], 0))));
   const slide = Math.abs(slope) * (times.at(-1) - times[0]);
-  const drift = Math.abs(slope) * 1000 > MOST_DRIFT * leg && slide > NEAR * leg ? slope : 0;
-  const ms = mean(times);
-  const rest = (pair) => [median(along(pair, 0).map((x, i) => x - drift * (times[i] - ms))), median(along(pair, 1))];
-  return { ms, drift, heel: rest(HEELS), toe: rest(TOES), ankle: rest(ANKLES) };
+  return Math.abs(slope) * 1000 > MOST_DRIFT * leg && slide > LEAST_SLIDE * leg ? slope : 0;
 }
 
-/** How far a pose's nearer foot is from the resting place, and which foot that is. */
-function gapOf(pose, place, parts, leg) {
-  const gaps = SIDES.flatMap((side) =>
-    parts.map(([pair, rest]) => {
-      const [x, y] = pose.onGround(pose.points[pair[side]]);
-      const across = (x - rest[0] - place.drift * (pose.ms - place.ms)) * (place.drift ? 0.25 : 1);
-      // A foot cannot be in the air below its resting place.
-      return { pose, side, gap: Math.hypot(across, Math.max(0, rest[1] - y)) / leg };
-    }),
-  );
-  return minBy(gaps, ({ gap }) => gap);
+/** Where heel, toe and ankle rest at the middle of `core`. */
+function restingPlace(core, side, drift) {
+  const ms = mean(core.map((pose) => pose.ms));
+  const rest = (joint) => [
+    median(groundTrack(core, joint, 0).map((x, i) => x - drift * (core[i].ms - ms))),
+    quantile(groundTrack(core, joint, 1), P.q),
+  ];
+  return {
+    ms,
+    drift,
+    side,
+    ...Object.fromEntries(Object.entries(PARTS).map(([part, pair]) => [part, rest(pair[side])])),
+  };
 }
 
-/** Walks away in time from the planted stretch, and returns the instant that the foot is last at rest, or why not. */
-function edgeOfStay(outward, measure, carry) {
-  const steps = [];
-  let lastNear = 0;
-  for (const pose of outward) {
-    steps.push(measure(pose));
-    if (steps.at(-1).gap <= NEAR) lastNear = steps.length - 1;
-    if (steps.at(-1).gap > GONE && Math.abs(pose.ms - steps[lastNear].pose.ms) > LONGEST_SLIP_MS) break;
+/** The foot in each of `outward`, with its gap from the resting place. It is followed by nearness, not by its label. */
+function feetAlong(outward, place, { parts, along }, leg) {
+  let previous = place.ankle;
+  return outward.map((pose) => {
+    const spotOf = (joint) => {
+      const [x, y] = pose.onGround(pose.points[joint]);
+      return [x - place.drift * (pose.ms - place.ms), y];
+    };
+    const side = minBy(
+      SIDES,
+      (each) => distance(spotOf(ANKLES[each]), previous) * (each === place.side ? 1 : OTHER_FOOT_HANDICAP),
+    );
+    previous = spotOf(ANKLES[side]);
+    const gaps = parts.map((part) => {
+      const [[x, y], rest] = [spotOf(PARTS[part][side]), place[part]];
+      // A foot below its resting place is not in the air.
+      return Math.hypot((x - rest[0]) * (place.drift ? DRIFTING_ALONG : along), Math.max(0, rest[1] - y)) / leg;
+    });
+    const landmarks = [HEELS, TOES].map((pair) => pose.points[pair[side]]);
+    return { ms: pose.ms, gap: Math.min(...gaps), landmarks, side };
+  });
+}
+
+/** `feet` lead away in time from the planted stretch. Returns the instant that ends the stay, or why it was not seen. */
+function edgeOfStay(feet, { near, carry }, slipMs) {
+  let [last, end] = [0, 0];
+  for (; end < feet.length - 1; end++) {
+    if (feet[end].gap <= near) last = end;
+    if (feet[end].gap > GONE && Math.abs(feet[end].ms - feet[last].ms) > slipMs) break;
   }
-  const away = steps.slice(lastNear);
-  const furthest = maxBy(away, ({ gap }) => gap).gap;
-  if (away.length < 2 || furthest < 1.3 * NEAR) return { unseen: "timing" };
+  const away = feet.slice(last, end + 1);
+  const furthest = Math.max(...away.map(({ gap }) => gap));
+  if (away.length < 2 || away.at(-1).gap <= near || furthest < 1.15 * near) return { unseen: "timing" };
 
-  const feet = away.slice(0, 2).flatMap(({ pose, side }) => [HEELS, TOES].map((pair) => pose.points[pair[side]]));
-  if (feet.filter(isOutside).length > 1) return { unseen: "outside" };
-  const confidence = mean(feet.map((point) => point[2]));
-  const stepMs = Math.abs(away[1].pose.ms - away[0].pose.ms);
-  if (confidence < LEAST_CONFIDENCE || stepMs > 2.1 * frameGapMs(outward, outward[0].ms) + 40)
-    return { unseen: "timing" };
+  const landmarks = away.slice(0, 2).flatMap((foot) => foot.landmarks);
+  if (landmarks.filter(isOutside).length > 1) return { unseen: "outside" };
+  const confidence = mean(landmarks.map((point) => point[2]));
+  const stepMs = Math.abs(away[1].ms - away[0].ms);
+  if (confidence < LEAST_CONFIDENCE || stepMs > 2.1 * frameGapMs(feet, feet[0].ms) + 40) return { unseen: "timing" };
 
   const crossing = (level) => {
     const past = Math.max(
@@ -66,33 +98,52 @@ function edgeOfStay(outward, measure, carry) {
       away.findIndex(({ gap }) => gap >= level),
     );
     const [from, to] = [away[past - 1], away[past]];
-    return from.pose.ms + (to.pose.ms - from.pose.ms) * clamp((level - from.gap) / (to.gap - from.gap), 0, 1);
+    return from.ms + (to.ms - from.ms) * clamp((level - from.gap) / (to.gap - from.gap), 0, 1);
   };
-  const [nearMs, farMs] = [crossing(NEAR), crossing(Math.min(FAR, furthest))];
-  const ms = nearMs + clamp(carry * (nearMs - farMs), -MOST_CARRY_MS, MOST_CARRY_MS);
+  const [nearMs, farMs] = [crossing(near), crossing(Math.min(2 * near, furthest))];
+  // Between pictures that are far apart, the straight line already leans toward the one with the foot at rest.
+  const mostCarryMs = Math.max(0, MOST_CARRY_MS - 0.4 * stepMs);
+  const ms = nearMs + clamp(carry * (nearMs - farMs), -mostCarryMs, mostCarryMs);
   // The slower the foot, the less sharp the instant.
-  return { ms, errorMs: Math.hypot(4 + 6 * (1 - confidence), 0.25 * (nearMs - farMs), stepMs / 3.5) };
+  return { ms, errorMs: Math.hypot(6 + 6 * (1 - confidence), 0.35 * (nearMs - farMs), stepMs / 3) };
 }
 
 /**
  * `side`'s foot is surely planted from `fromMs` to `toMs`. Returns its resting place, and its landing and leaving, each
  * as { ms, errorMs } or { unseen: "outside" | "timing" }.
  */
-export function footPlant(poses, { side, fromMs, toMs }, leg) {
-  const within = between(poses, fromMs, toMs);
+export function footPlant(poses, { side, fromMs, toMs, ...stance }, { leg, spanMs, direction }) {
+  const slackMs = frameGapMs(poses, fromMs) / 4;
+  const within = between(poses, fromMs - slackMs, toMs + slackMs);
   const core = within.length ? within : [nearestPose(poses, (fromMs + toMs) / 2)];
-  const place = restingPlace(core, side, leg);
-  const edge = (outward, parts, carry) => edgeOfStay(outward, (pose) => gapOf(pose, place, parts, leg), carry);
-  const middle = poses.indexOf(nearestPose(core, place.ms));
-  const [heel, toe] = [
-    [HEELS, place.heel],
-    [TOES, place.toe],
-  ];
-  const outside = mean(core.map(({ points }) => isOutside(points[HEELS[side]]) && isOutside(points[TOES[side]]))) > 0.3;
-  if (outside) return { ...place, outside, landing: { unseen: "outside" }, leaving: { unseen: "outside" } };
-  return {
-    ...place,
-    landing: edge(poses.slice(0, middle + 1).reverse(), [heel, toe], CARRY.landing),
-    leaving: edge(poses.slice(middle), [toe], CARRY.leaving),
-  };
+  const place = { ...stance, ...restingPlace(core, side, driftOf(core, side, leg)) };
+  const landmarks = core.flatMap(({ points }) => [points[HEELS[side]], points[TOES[side]]]);
+  if (
+    mean(landmarks.map((point) => point[2])) < LEAST_PLANTED_CONFIDENCE ||
+    mean(landmarks.map(isOutside)) > MOST_OUTSIDE
+  ) {
+    const unseen = landmarks.some(isOutside) ? "outside" : "timing";
+    return { ...place, unseen, landing: { unseen }, leaving: { unseen } };
+  }
+
+  function edge(way, settings) {
+    const outwardFrom = (ms) =>
+      way > 0 ? between(poses, ms, ms + 6 * spanMs) : between(poses, ms - 5 * spanMs, ms).reverse();
+    const feet = feetAlong(outwardFrom(core[core.length >> 1].ms), place, settings, leg);
+    const rough = edgeOfStay(feet, settings, LONGEST_SLIP * spanMs);
+    if (rough.unseen === "outside") return rough;
+
+    // A foot goes on settling after it lands, and rolls before it leaves, so the end is read again from just beside it.
+    const endMs = rough.ms ?? feet.findLast(({ gap }) => gap <= settings.near)?.ms;
+    const beside = feet.filter(({ ms }) => way * (endMs - ms) >= 0 && way * (endMs - ms) <= P.beside * spanMs);
+    if (beside.length < 2) return rough;
+    const besidePoses = outwardFrom(beside[0].ms).slice(0, beside.length);
+    const near = { ...place, ...restingPlace(besidePoses, beside[0].side, place.drift) };
+    const fine = edgeOfStay(feetAlong(outwardFrom(beside[0].ms), near, settings, leg), settings, LONGEST_SLIP * spanMs);
+    return fine.unseen ? rough : fine;
+  }
+  const [landing, leaving] = [edge(-1, P.landing), edge(1, P.leaving)];
+  // A foot pushes off from behind the hips. One that seems to leave sooner was lost, or moved with the camera.
+  const early = !leaving.unseen && aheadOfHips(nearestPose(poses, leaving.ms).points, side, direction) > 0;
+  return { ...place, landing, leaving: early ? { unseen: "timing" } : leaving };
 }

@@ -1,5 +1,6 @@
 // The table's timings, step lengths and rhythm.
 import { mean, median } from "../maths/numbers.js";
+import { HIPS, middleOf } from "../pose/landmarks.js";
 import { between } from "./body.js";
 import { unseenAt } from "./rows.js";
 
@@ -8,6 +9,7 @@ const MOST_STEP_CHANGE = 1.5;
 // Of a step's length: from the leg's length in the picture, and from taking the camera's movement out.
 const [LEG_ERROR, PAN_ERROR] = [0.028, 0.03];
 const LEAST_GROUND_SEEN = 0.7;
+const SPEED_PLAY = 0.6;
 const SPOT_ERROR = 0.025;
 
 /** The last landings of the run-up that follow each other evenly. An uneven gap means a step was missed. */
@@ -33,11 +35,17 @@ export function measureSteps(poses, { instants, plants, leg, swing }, clockFault
   function length(from, to, ...needed) {
     const unseen = needed.map((name) => unseenAt(instants, name)).find(Boolean);
     if (unseen) return unseen;
-    if (!from || !to) return { reasonCode: "joints_unclear" };
+    if (!from || !to || from.unseen || to.unseen) return { reasonCode: "joints_unclear" };
     const value = (swing.direction * (to.ankle[0] - from.ankle[0])) / leg;
     const step = between(poses, from.ms, to.ms);
+    if (step.length < 2) return { reasonCode: "too_few_frames" };
     const groundSeen = mean(step.map((pose) => pose.groundSeen));
-    if (from.drift || to.drift || !(value > 0) || groundSeen < LEAST_GROUND_SEEN)
+    // The hips' speed over a planted foot needs no camera, so the ground's movement must agree with it.
+    const hipsAt = (pose) => (swing.direction * pose.onGround(middleOf(pose.points, HIPS))[0]) / leg;
+    const speed = (1000 * (hipsAt(step.at(-1)) - hipsAt(step[0]))) / (step.at(-1).ms - step[0].ms);
+    const expected = mean([from.speed, to.speed].filter(Number.isFinite));
+    const agrees = Math.abs(speed - expected) < SPEED_PLAY + 0.3 * expected;
+    if (from.drift || to.drift || !agrees || !(value > 0) || groundSeen < LEAST_GROUND_SEEN)
       return { reasonCode: "camera_motion_unclear" };
     const panned = Math.abs(step.at(-1).onGround([0, 0])[0] - step[0].onGround([0, 0])[0]) / leg;
     return { value, error: Math.hypot(SPOT_ERROR, LEG_ERROR * value, PAN_ERROR * panned) };
@@ -45,7 +53,7 @@ export function measureSteps(poses, { instants, plants, leg, swing }, clockFault
 
   function rhythm() {
     const landings = evenLandings(plants.runUp);
-    if (instants.takeOff.unseen === "outside" && plants.front.outside) return { reasonCode: "feet_out_of_frame" };
+    if (plants.front.unseen === "outside") return { reasonCode: "feet_out_of_frame" };
     if (landings.length < LEAST_STEPS) return { reasonCode: "too_few_steps" };
     const [first, last] = [landings[0], landings.at(-1)];
     const reasonCode = clockFault(first.ms, last.ms);

@@ -35,3 +35,7 @@ export const minBy = (items, score) => maxBy(items, (item) => -score(item));
 export const ramp = (value, from, to) => clamp((value - from) / (to - from), 0, 1);
 
 export const roundTo = (value, decimals) => Math.round(value * 10 ** decimals) / 10 ** decimals + 0;
+
+/** `items` in order, cut into lists of at most `size`. */
+export const batches = (items, size) =>
+  range(0, Math.ceil(items.length / size) - 1).map((i) => items.slice(i * size, (i + 1) * size));

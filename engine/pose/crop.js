@@ -27,3 +27,9 @@ export function cropGap(a, b) {
 
 /** Two crops of one frame that are closer than this hold the same person. */
 export const SAME_PERSON_GAP = 0.16;
+
+/** A crop moved up and made `scale` times larger, since the usual one cuts off a wrist that is overhead. */
+export function withHeadroom(crop, scale) {
+  const [x, y] = toFrame(crop, 0.5, 0.45);
+  return { ...crop, x, y, size: crop.size * scale };
+}

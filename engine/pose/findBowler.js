@@ -2,11 +2,11 @@
 import { findSwings, swingRank } from "../delivery/findSwings.js";
 import { maxBy } from "../maths/numbers.js";
 import { fuseSightings } from "./clean/fuseSightings.js";
-import { cropGap } from "./crop.js";
+import { cropGap, withHeadroom } from "./crop.js";
 import { followPerson } from "./followPerson.js";
 import { cropsAlong } from "./guide.js";
 import { skeletonHeat, wristLift } from "./landmarks.js";
-import { fits } from "./sighting.js";
+import { fits, isSurePerson } from "./sighting.js";
 import { surveyPeople } from "./surveyPeople.js";
 
 const LEAST_LIFT = 0.4;
@@ -16,7 +16,7 @@ const [CHECK_BEFORE_MS, CHECK_AFTER_MS] = [400, 650];
 const SAME_DELIVERY_MS = 1500;
 
 const liftOf = ({ points }) => Math.min(1.1, Math.max(wristLift(points, 0), wristLift(points, 1)));
-const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points);
+const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points) ** 3;
 
 /** Follows whoever raised an arm in `suspect`, and has the heavy model look at what they did around then. */
 async function examine(viewer, frames, seen, suspect) {
@@ -35,7 +35,7 @@ async function examine(viewer, frames, seen, suspect) {
   const checked = frames.filter(
     (frame) => inWindow(frame) && !path.some((seen) => seen.frame === frame && seen.using === "heavy"),
   );
-  const looks = await Promise.all(checked.map((frame) => viewer.look(frame, crops[frame], "heavy")));
+  const looks = await Promise.all(checked.map((frame) => viewer.look(frame, withHeadroom(crops[frame], 1.1), "heavy")));
   const sightings = [...path, ...looks.filter((look) => fits(look, crops[look.frame]))];
   const swing = swingsIn(sightings).find(({ top }) => top.ms >= from && top.ms <= to) ?? hinted;
   const [first, last] = swing ? [swing.top.ms - SAME_DELIVERY_MS, swing.top.ms + SAME_DELIVERY_MS] : [from, to];
@@ -62,7 +62,7 @@ export async function findBowler(viewer, frames) {
   ];
   for (const { tileSize, firstSlot } of searches) {
     await surveyPeople(viewer, frames, seen, tileSize, firstSlot);
-    const suspects = seen.flat().filter((sighting) => liftOf(sighting) > LEAST_LIFT);
+    const suspects = seen.flat().filter((sighting) => isSurePerson(sighting) && liftOf(sighting) > LEAST_LIFT);
     for (let tries = 0; tries < MOST_SUSPECTS; tries++) {
       const open = suspects.filter((suspect) => !examined.some(({ covers }) => covers(suspect)));
       if (!open.length) break;
@@ -78,7 +78,10 @@ export async function findBowler(viewer, frames) {
       return { ...best, secondDelivery: second };
     }
   }
-  const clearest = maxBy(seen.flat(), ({ points, crop }) => skeletonHeat(points) * Math.sqrt(crop.size));
+  const clearest = maxBy(
+    seen.flat().filter(isSurePerson),
+    ({ points, crop }) => skeletonHeat(points) * Math.sqrt(crop.size),
+  );
   const path = clearest ? await followPerson(viewer, frames, seen, clearest) : [];
   return { path, sightings: path, secondDelivery: false };
 }

@@ -7,6 +7,8 @@ import { BODY_CENTRE, skeletonHeat, TRUNK_AND_LEGS } from "./landmarks.js";
 import { isPerson } from "./sighting.js";
 
 const MEMORY = 4;
+// Of two sightings that both match, the surer is taken, even if it lies a little further off.
+const HEAT_WORTH = 0.5;
 const MOST_MISSES = 10;
 const MOST_SMALL_STEPS = 4;
 // How poor a match ends the search after each try: what the survey saw, the full model, and the heavy one.
@@ -48,7 +50,7 @@ async function nextSighting(viewer, frame, path, { known = [], bystanders, model
   const options = [...known];
   const bestWithin = (limit) => {
     const close = options.filter((option) => mismatch(option, expected, bystanders) < limit);
-    return minBy(close, (option) => mismatch(option, expected, bystanders));
+    return minBy(close, (option) => mismatch(option, expected, bystanders) - HEAT_WORTH * skeletonHeat(option.points));
   };
   for (const using of models) {
     if (bestWithin(using === "full" ? SURE : LIKELY)) break;

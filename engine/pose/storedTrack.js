@@ -35,7 +35,7 @@ export function storedTrack({ clip, store, poses, freshFrames, cameraMoves, boun
     secondDelivery,
     timesMs: store.timesMs,
     repeats,
-    camera: cameraMoves.filter(({ shift }) => shift).map(({ from, to, shift }) => [from, to, ...shift.map(pixels)]),
+    camera: cameraMoves.map(([from, to, ...shift]) => [from, to, ...shift.map(pixels)]),
     frames: eachLandmark(([x, y, heat]) => [
       pixels(x),
       pixels(y),

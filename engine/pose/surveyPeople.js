@@ -1,9 +1,12 @@
 // Finds everyone in a clip at a low frame rate: the detector gives seeds, and each seed is followed both ways.
 import { range } from "../maths/numbers.js";
 import { cropGap, SAME_PERSON_GAP } from "./crop.js";
-import { isPerson } from "./sighting.js";
+import { skeletonHeat } from "./landmarks.js";
+import { isPerson, isSurePerson } from "./sighting.js";
 
 const SEED_EVERY = 6;
+const [WELL_SEEN, CLEARLY_BETTER] = [0.55, 0.08];
+const MOST_DOUBTS = 3;
 const MOST_SEEDS_IN_FRAME = 5;
 
 /** Overlapping squares of `size` that cover the frame. */
@@ -33,17 +36,22 @@ export async function surveyPeople(viewer, frames, seen, tileSize, firstSlot) {
   const tiles = tilesOf(viewer, tileSize);
   const slots = range(0, frames.length - 1).filter((slot) => slot % SEED_EVERY === firstSlot);
   const seeds = await Promise.all(slots.map((slot) => seedsIn(viewer, frames[slot], tiles)));
-  const isNew = ({ slot, crop }) => seen[slot]?.every((other) => cropGap(other.crop, crop) > SAME_PERSON_GAP);
+  const heatOf = (sighting) => (sighting ? skeletonHeat(sighting.points) : 0);
+  const knownAt = (slot, crop) => seen[slot].find((other) => cropGap(other.crop, crop) < SAME_PERSON_GAP);
+  const isOpen = ({ slot, crop }) => seen[slot] && heatOf(knownAt(slot, crop)) < WELL_SEEN;
 
-  let followers = slots.flatMap((slot, i) => seeds[i].map((crop) => ({ slot, crop, steps: [1, -1] })));
-  while ((followers = followers.filter(isNew)).length) {
+  let followers = slots.flatMap((slot, i) => seeds[i].map((crop) => ({ slot, crop, steps: [1, -1], doubts: 0 })));
+  while ((followers = followers.filter(isOpen)).length) {
     const looks = await Promise.all(followers.map(({ slot, crop }) => viewer.look(frames[slot], crop, "full")));
-    followers = followers.flatMap(({ slot, steps, from }, i) => {
-      const { crop } = looks[i];
-      if (!isPerson(looks[i], viewer) || !isNew({ slot, crop })) return [];
-      seen[slot].push(looks[i]);
-      const ahead = from ? { ...crop, x: 1.7 * crop.x - 0.7 * from.x, y: crop.y } : crop;
-      return steps.map((step) => ({ slot: slot + step, crop: ahead, steps: [step], from: crop }));
+    followers = followers.flatMap(({ slot, steps, from, doubts }, i) => {
+      const look = looks[i];
+      const known = knownAt(slot, look.crop);
+      // A badly cut crop can keep itself going, so a clearly better sighting replaces one.
+      if (!isPerson(look, viewer) || (known && heatOf(look) < heatOf(known) + CLEARLY_BETTER)) return [];
+      seen[slot] = [...seen[slot].filter((other) => other !== known), look];
+      const crop = from ? { ...look.crop, x: 1.7 * look.crop.x - 0.7 * from.x } : look.crop;
+      const next = { crop, from: look.crop, doubts: isSurePerson(look) ? 0 : doubts + 1 };
+      return next.doubts > MOST_DOUBTS ? [] : steps.map((step) => ({ ...next, slot: slot + step, steps: [step] }));
     });
   }
 }

@@ -1,42 +1,70 @@
-// From a clip's frames to the bowler's track: find them, look at every frame, then look hard where it counts.
+// From a clip's frames to the bowler's track: find them, look at every frame, and look hard where it counts.
 import { fuseSightings } from "./clean/fuseSightings.js";
-import { lookClosely } from "./closeLooks.js";
 import { findBowler } from "./findBowler.js";
 import { cropsAlong, thinOut } from "./guide.js";
 import { fits } from "./sighting.js";
 import { storedTrack } from "./storedTrack.js";
+import { studyDelivery } from "./studyDelivery.js";
 import { viewerOf } from "./viewer.js";
 import { findCameraMoves } from "./watchScene.js";
 
 const SEARCH_STEP_MS = 29.5;
+const [QUICKEST_SWING_MS, USUAL_SWING_MS] = [80, 150];
+const BLIND_STRETCH = 4;
+
+async function search(viewer, stretch) {
+  const stretched = { ...viewer, timesMs: viewer.timesMs.map((ms) => ms * stretch) };
+  const searchFrames = thinOut(viewer.freshFrames, stretched.timesMs, SEARCH_STEP_MS);
+  return { ...(await findBowler(stretched, searchFrames)), viewer: stretched, searchFrames };
+}
+
+/**
+ * A capture rate that was stated too high would make tracking skip and smooth away the very frames it needs. So when
+ * the arm is impossibly quick, or people are there and no delivery is, the clip is searched again on a slower clock.
+ */
+async function searchAtOwnPace(viewer, { fpsSource }) {
+  const first = await search(viewer, 1);
+  if (fpsSource !== "stated" || first.swing?.spanMs >= QUICKEST_SWING_MS || !first.path.length) return first;
+  const everyFrameSearched = first.searchFrames.length === viewer.freshFrames.length;
+  if (!first.swing && everyFrameSearched) return first;
+  const stretch = first.swing ? USUAL_SWING_MS / first.swing.spanMs : BLIND_STRETCH;
+  const second = await search(viewer, stretch);
+  if (!second.swing) return first;
+  return second.swing.spanMs >= QUICKEST_SWING_MS
+    ? second
+    : search(viewer, (stretch * USUAL_SWING_MS) / second.swing.spanMs);
+}
 
 export async function trackBowler(pool, store, clip, { signal, onProgress } = {}) {
-  const viewer = await viewerOf(pool, store, signal);
+  const bowler = await searchAtOwnPace(await viewerOf(pool, store, signal), clip);
+  const { viewer, searchFrames, path, swing, secondDelivery } = bowler;
   const { timesMs, freshFrames } = viewer;
-  const searchFrames = thinOut(freshFrames, timesMs, SEARCH_STEP_MS);
-  const { sightings, swing, secondDelivery } = await findBowler(viewer, searchFrames);
   onProgress?.(0.3);
-  const bounds = await viewer.run("bounds", { frame: swing?.top.frame ?? 0 });
-  const guide = () => cropsAlong(fuseSightings(sightings, timesMs, { swing }), timesMs);
-  let crops = guide();
+
+  const crops = cropsAlong(path, timesMs);
   const frames = freshFrames.filter((frame) => crops[frame]);
-  const seen = new Set(sightings.map(({ frame }) => frame));
-  const cameraMoves = await findCameraMoves(
-    viewer,
-    searchFrames.filter((frame) => crops[frame]),
-    crops,
-    bounds,
-  );
-  const looks = await Promise.all(
-    frames.filter((frame) => !seen.has(frame)).map((frame) => viewer.look(frame, crops[frame], "lite")),
-  );
-  sightings.push(...looks.filter((look) => fits(look, crops[look.frame])));
-  if (swing) {
-    sightings.push(...(await lookClosely(viewer, frames, crops, [[swing.top.ms - 1000, swing.top.ms + 450]], 60)));
-    crops = Object.assign(crops, guide());
-    sightings.push(...(await lookClosely(viewer, frames, crops, [[swing.top.ms - 330, swing.top.ms + 70]], 180, 2)));
+  const bounds = await viewer.run("bounds", { frame: swing?.top.frame ?? 0 });
+  const seen = new Set(bowler.sightings.map(({ frame }) => frame));
+  const requests = frames
+    .filter((frame) => !seen.has(frame))
+    .map((frame) => ({ frame, asked: crops[frame], using: "lite" }));
+
+  async function study() {
+    if (!swing) return { cameraMoves: [], close: [] };
+    const cameraMoves = await findCameraMoves(
+      viewer,
+      searchFrames.filter((frame) => crops[frame]),
+      crops,
+      bounds,
+    );
+    const close = await studyDelivery(viewer, bowler, frames, cameraMoves);
+    onProgress?.(0.7);
+    return { cameraMoves, close };
   }
-  globalThis.LAB?.({ sightings, frames, swing, freshFrames, cameraMoves, bounds, secondDelivery });
+  const [{ cameraMoves, close }, quick] = await Promise.all([study(), viewer.lookInSpareTime(requests)]);
+
+  const sightings = [...bowler.sightings, ...close, ...quick.filter((look) => fits(look, look.asked))];
+  globalThis.LAB?.({ sightings, frames, swing, freshFrames, cameraMoves, bounds, secondDelivery, timesMs });
   const poses = fuseSightings(sightings, timesMs, { frames, swing });
   return storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, secondDelivery });
 }

@@ -1,19 +1,30 @@
+import { batches } from "../maths/numbers.js";
 import { findFreshFrames } from "./watchScene.js";
 
-/** The pool's tasks on one frame store, with the store's size, times and the frames that are not repeats. */
+// Enough to keep a process busy while the main one fuses sightings, and few enough not to hold up urgent work.
+const LOOKS_PER_SPARE_TASK = 6;
+
+/** The pool's tasks on one frame store, with the store's size, its times and the frames that are not repeats. */
 export async function viewerOf(pool, store, signal) {
-  const run = async (task, details) => {
-    const result = await pool.run(task, store, details);
+  async function run(task, details, queue) {
+    const result = await pool.run(task, store, details, queue);
     signal?.throwIfAborted();
     return result;
-  };
+  }
+  async function lookAt(requests, queue) {
+    const found = await run("look", { requests }, queue);
+    return requests.map((request, i) => ({ ...request, ...found[i] }));
+  }
   const viewer = {
     width: store.width,
     height: store.height,
     timesMs: store.timesMs,
     run,
     detect: (frame, tile) => run("detect", { frame, tile }),
-    look: async (frame, crop, using) => ({ frame, using, asked: crop, ...(await run("look", { frame, crop, using })) }),
+    look: async (frame, asked, using) => (await lookAt([{ frame, asked, using }]))[0],
+    /** Sightings for many { frame, asked, using }, on whichever cores are free. */
+    lookInSpareTime: async (requests) =>
+      (await Promise.all(batches(requests, LOOKS_PER_SPARE_TASK).map((batch) => lookAt(batch, "spare")))).flat(),
   };
   return { ...viewer, freshFrames: await findFreshFrames(viewer) };
 }

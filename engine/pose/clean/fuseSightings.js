@@ -1,6 +1,6 @@
 // Many sightings of one person, by different models on different crops, become one skeleton for each frame.
 import { maxBy, median, range } from "../../maths/numbers.js";
-import { BODY_TOP, skeletonHeat } from "../landmarks.js";
+import { ARM_PAIRS, BODY_TOP, skeletonHeat, wristLift } from "../landmarks.js";
 import { fitJoint } from "./fitJoint.js";
 import { matchSides, SIDED_JOINTS, untangleSides } from "./sideRepair.js";
 
@@ -30,6 +30,14 @@ function bestSightings(sightings, timesMs) {
   return stretches.map((stretch) => maxBy(stretch, trustIn));
 }
 
+/** When a blurred arm escapes the model, it confidently draws one hanging down. Mid-swing that cannot be right. */
+function doubtDroppedArm(points, ms, swing) {
+  const midSwing = swing && ms > swing.upMs + 0.15 * swing.spanMs && ms < swing.downMs - 0.15 * swing.spanMs;
+  if (!midSwing || wristLift(points, swing.side) > 0.1) return points;
+  const arm = ARM_PAIRS.slice(1).map((pair) => pair[swing.side]);
+  return points.map((point, joint) => (arm.includes(joint) ? [point[0], point[1], 0] : point));
+}
+
 /** A skeleton at each of `frames` that has a sighting, or lies in a short gap between two. */
 function smooth(sightings, timesMs, frames, joints) {
   const times = sightings.map(({ frame }) => timesMs[frame]);
@@ -52,7 +60,7 @@ function smooth(sightings, timesMs, frames, joints) {
     for (const joint of joints) {
       const samples = near.map(({ points }, i) => {
         const [x, y, heat] = points[joint];
-        return { t: offsets[i], x, y, heat, weight: weights[i] * (heat * heat + 0.003) };
+        return { t: offsets[i], x, y, heat, weight: weights[i] * (heat * heat + 0.001) };
       });
       skeletons[frame][joint] = fitJoint(samples, tolerance);
     }
@@ -72,7 +80,7 @@ export function fuseSightings(sightings, timesMs, { frames, swing } = {}) {
   const matched = inOrder.map((sighting) => {
     const { points, frame } = sighting;
     const nearest = reference[frame] ?? maxBy(outline, (other) => -Math.abs(other.frame - frame)).points;
-    return { ...sighting, points: matchSides(points, nearest) };
+    return { ...sighting, points: doubtDroppedArm(matchSides(points, nearest), timesMs[frame], swing) };
   });
   const skeletons = smooth(matched, timesMs, frames ?? lookedAt, ALL_JOINTS);
   return skeletons.flatMap((points, frame) => [{ frame, ms: timesMs[frame], points }]);

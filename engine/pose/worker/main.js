@@ -2,37 +2,46 @@
 import { readSync } from "node:fs";
 import { range } from "../../maths/numbers.js";
 import { loadModel } from "../models/loadModel.js";
-import { detectPeople } from "./detectPeople.js";
 import { cameraShift } from "./cameraShift.js";
+import { detectPeople } from "./detectPeople.js";
 import { findLandmarks } from "./findLandmarks.js";
 import { pictureBounds } from "./pictureBounds.js";
 import { pictureChange } from "./pictureChange.js";
 
 const models = {};
-const model = (name) => (models[name] ??= loadModel(name));
-
 const buffers = [];
-function readFrame({ fd, width, height }, index, slot = 0) {
-  const size = width * height * 1.5;
+const [LUMA, WITH_COLOUR] = [1, 1.5];
+
+/** Reads a frame into one of two buffers, which the next read of that slot overwrites. */
+function readFrame({ fd, width, height }, index, planes, slot = 0) {
+  const size = width * height * WITH_COLOUR;
   if (buffers[slot]?.length !== size) buffers[slot] = new Uint8Array(size);
-  readSync(fd, buffers[slot], 0, size, index * size);
+  readSync(fd, buffers[slot], 0, width * height * planes, index * size);
   return { pixels: buffers[slot], width, height };
 }
 
 const tasks = {
-  detect: async (store, { frame, tile }) => detectPeople(await model("detector"), readFrame(store, frame), tile),
-  look: async (store, { frame, crop, using }) => findLandmarks(await model(using), readFrame(store, frame), crop),
-  changes(store, { first, last }) {
-    const frames = [readFrame(store, first - 1, (first - 1) % 2)];
-    return range(first, last).map((frame, i) => {
-      frames.push(readFrame(store, frame, frame % 2));
-      return pictureChange(frames[i], frames[i + 1]);
-    });
+  async load(_, files) {
+    // The largest goes first, so that the others reuse the memory that loading it needed.
+    for (const [name, file] of Object.entries(files).reverse()) models[name] = await loadModel(file);
   },
-  shift: (store, { from, to, ...place }) => cameraShift(readFrame(store, from, 0), readFrame(store, to, 1), place),
-  bounds: (store, { frame }) => pictureBounds(readFrame(store, frame)),
+  detect: (store, { frame, tile }) => detectPeople(models.detector, readFrame(store, frame, WITH_COLOUR), tile),
+  async look(store, { requests }) {
+    const found = [];
+    for (const { frame, asked, using } of requests) {
+      found.push(await findLandmarks(models[using], readFrame(store, frame, WITH_COLOUR), asked));
+    }
+    return found;
+  },
+  changes(store, { frames }) {
+    const read = (frame) => readFrame(store, frame, LUMA, frame % 2);
+    const pictures = [read(frames[0] - 1)];
+    return range(0, frames.length - 1).map((i) => pictureChange(pictures[i], (pictures[i + 1] = read(frames[i]))));
+  },
+  shift: (store, { from, to, ...place }) =>
+    cameraShift(readFrame(store, from, LUMA), readFrame(store, to, LUMA, 1), place),
+  bounds: (store, { frame }) => pictureBounds(readFrame(store, frame, LUMA)),
 };
 
 process.on("message", async ({ task, store, details }) => process.send({ result: await tasks[task](store, details) }));
 process.on("disconnect", () => process.exit());
-await Promise.all(["detector", "full"].map(model));

@@ -6,9 +6,7 @@ import { readDelivery } from "./delivery/readDelivery.js";
 import { describeAnalysis, describeClip, foldersFor, refusedReading } from "./describeAnalysis.js";
 import { ClipRefusal } from "./errors.js";
 import { drawOutputs, withOutputs } from "./outputs.js";
-import { startPosePool } from "./pose/posePool.js";
-import { trackBowler } from "./pose/trackBowler.js";
-import { decodeFrames } from "./video/frameStore.js";
+import { trackClip } from "./trackClip.js";
 import { inspectClip } from "./video/inspectClip.js";
 import { openScratchFile } from "./video/scratchFile.js";
 
@@ -41,11 +39,27 @@ async function inspectAll(clips, { allowLowFps, strict, signal }) {
 /** Shares out the progress by frames, and gives each stage of each clip its own `onProgress`. */
 function progressReporter(jobs, onProgress) {
   const framesIn = (some) => some.reduce((total, { clip }) => total + (clip?.frameCount ?? 0), 0);
-  return (job, stage) => (fraction) => {
+  return (job) => (stage) => (fraction) => {
     const [start, end] = STAGES[stage];
     const done = framesIn(jobs.slice(0, jobs.indexOf(job))) + job.clip.frameCount * (start + (end - start) * fraction);
     onProgress?.(Math.min(1, done / framesIn(jobs)), stage);
   };
+}
+
+async function analyseClip(job, { arm, lang, signal, openFolder, stage }) {
+  const { view, clip } = job;
+  const file = openScratchFile();
+  try {
+    const { store, track } = await trackClip(job, file, { signal, stage });
+    const reading = readDelivery(track, { view, arm });
+    const folder = await openFolder(job.folder);
+    await writeFile(join(folder, "landmarks.json"), JSON.stringify(track));
+    const scene = { clip, store, track, reading, view, words: wording(lang) };
+    await drawOutputs(scene, folder, { signal, onProgress: stage("drawing") });
+    return { track, reading };
+  } finally {
+    file.close();
+  }
 }
 
 /**
@@ -61,40 +75,15 @@ function progressReporter(jobs, onProgress) {
  */
 export async function analyseClips({ clips, outDir, arm, allowLowFps, strict, lang = "en", signal, onProgress }) {
   const jobs = await inspectAll(clips, { allowLowFps, strict, signal });
-  const accepted = jobs.filter(({ clip }) => clip);
-  const stage = progressReporter(jobs, onProgress);
-
-  async function analyse(job, file, pool, openFolder) {
-    const { view, clip } = job;
-    const store = await decodeFrames(clip, { file, signal, onProgress: stage(job, "decoding") });
-    const track = await trackBowler(pool, store, clip, { view, signal, onProgress: stage(job, "tracking") });
-    // The models' memory goes back before the encoder takes its own.
-    if (job === accepted.at(-1)) await pool.close();
-    const reading = readDelivery(track, { view, arm });
-    const folder = await openFolder(job.folder);
-    await writeFile(join(folder, "landmarks.json"), JSON.stringify(track));
-    const scene = { clip, store, track, reading, view, words: wording(lang) };
-    await drawOutputs(scene, folder, { signal, onProgress: stage(job, "drawing") });
-    return { track, reading };
-  }
-
+  const stagesOf = progressReporter(jobs, onProgress);
   const results = await withOutputs(outDir, async (openFolder) => {
-    const files = new Map(accepted.map((job) => [job, openScratchFile()]));
-    const pool = startPosePool([...files.values()].map(({ fd }) => fd));
-    try {
-      const done = [];
-      for (const [index, job] of jobs.entries()) {
-        const file = files.get(job);
-        const result = file ? await analyse(job, file, pool, openFolder).catch(asRefusal(index)) : job;
-        // One clip's frames are on disk at a time.
-        file?.close();
-        done.push({ ...job, ...result, reading: result.reading ?? refusedReading(result.refusal) });
-      }
-      return done;
-    } finally {
-      await pool.close();
-      files.forEach((file) => file.close());
+    const done = [];
+    for (const [index, job] of jobs.entries()) {
+      const options = { arm, lang, signal, openFolder, stage: stagesOf(job) };
+      const result = job.refusal ? job : await analyseClip(job, options).catch(asRefusal(index));
+      done.push({ ...job, ...result, reading: result.reading ?? refusedReading(result.refusal) });
     }
+    return done;
   });
   const readings = results.map(({ reading }) => reading);
   return describeAnalysis({ clips: results.map(describeClip), readings, profileArm: arm, lang });

@@ -21,7 +21,10 @@ export function sourceInput(path) {
 
 /** The arguments that read raw yuv420p frames of this size from standard input. */
 export function rawInput({ width, height }, fps = 1) {
-  return ["-f", "rawvideo", "-pix_fmt", "yuv420p", "-s", `${width}x${height}`, "-framerate", fps, "-i", "pipe:0"];
+  // The queue gives ffmpeg 5.1 a thread for reading. Without one, frames and the subtitle renderer's cache share a heap,
+  // which fragments and grows by a frame for each frame drawn.
+  const format = ["-f", "rawvideo", "-pix_fmt", "yuv420p", "-s", `${width}x${height}`, "-framerate", fps];
+  return ["-thread_queue_size", 4, ...format, "-i", "pipe:0"];
 }
 
 function faultOf(program, { spawnError, hung, status, killedBy, log }) {

@@ -58,6 +58,9 @@ function playedTiming(packets, stream) {
   return timingOfFrames(times);
 }
 
+// Matroska keeps the tag, in capitals.
+const taggedRate = (tags) => Number.parseFloat(tags[CAPTURE_RATE_TAG] ?? tags[CAPTURE_RATE_TAG.toUpperCase()]);
+
 function uprightSize(stream, orientation) {
   const [across, down] = (stream.sample_aspect_ratio ?? "1:1").split(":").map(Number);
   const width = Math.round(stream.width * (across / down || 1));
@@ -83,8 +86,12 @@ export async function inspectClip(path, { captureFps, allowLowFps = false, signa
   const orientation = orientationOf(stream.side_data_list?.find((data) => data.displaymatrix)?.displaymatrix);
   const size = uprightSize(stream, orientation);
   const timing = playedTiming(packets, stream);
-  const taggedFps = Number.parseFloat({ ...stream.tags, ...format?.tags }[CAPTURE_RATE_TAG]);
-  const facts = { ...size, ...timing, taggedFps, statedFps: captureFps };
+  const facts = {
+    ...size,
+    ...timing,
+    taggedFps: taggedRate({ ...stream.tags, ...format?.tags }),
+    statedFps: captureFps,
+  };
   const { refusal, notices, ...rate } = checkClip(facts, { allowLowFps });
   const cutOff = packets.length < Number(stream.nb_frames) && timing.playedMs < stream.duration * 1000 - CUT_OFF_MS;
   refuse(cutOff && refusal?.code === "too_short" ? { code: "damaged_file" } : refusal);

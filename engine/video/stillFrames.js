@@ -14,7 +14,7 @@ export function storedFrame({ fd, width, height, frameBytes }, index) {
 
 /**
  * The frames at rising `indexes` at the source's full size, decoded from the key frame before the first of them.
- * Each is found by its timestamp. One that a damaged file does not give back at that time comes from the store.
+ * Each is found by its timestamp. One that the seek misses, or a damaged file withholds, comes from the store.
  */
 export async function sharpFrames(clip, store, indexes, { signal } = {}) {
   const size = fitPixels(clip, Infinity);

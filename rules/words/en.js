@@ -172,16 +172,16 @@ export default {
 
   reason: {
     needs_side_view: "This needs a side-on clip. Film from the side, level with the crease.",
-    needs_end_view: "This needs a front-on or back-on clip. Add one filmed from in line with the pitch.",
+    needs_end_view: "This needs a front-on or back-on clip. Next time, add one filmed from in line with the pitch.",
     no_bowler: "No bowler was found. Film in good light, close enough for the bowler to fill a third of the height.",
     no_delivery:
       "No bowling action was found. Film one whole delivery, from the last steps of the run-up to the follow-through.",
     poor_tracking:
       "The bowler could not be followed clearly enough. Film closer, in good light, with no net or person in the way.",
     end_on_in_side_slot:
-      "This clip was given as side-on, but it looks down the pitch. Add it as front-on or back-on, or film from the side.",
+      "This clip was given as side-on, but it looks down the pitch. Analyse it again as front-on or back-on, or film from the side.",
     side_on_in_end_slot:
-      "This clip was given as front-on or back-on, but it was filmed from the side. Add it as side-on, or film from in line with the pitch.",
+      "This clip was given as front-on or back-on, but it was filmed from the side. Analyse it again as side-on, or film from in line with the pitch.",
     not_square:
       "The camera is too far round from square-on, which bends the angles. Stand level with the crease and face straight across the pitch.",
     camera_tilted: "The camera is tilted, which skews this angle. Hold the phone level, or stand it on a tripod.",

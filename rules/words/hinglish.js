@@ -172,7 +172,8 @@ export default {
 
   reason: {
     needs_side_view: "Iske liye side se bani clip chahiye. Crease ki line mein khade hokar side se video banao.",
-    needs_end_view: "Iske liye saamne ya peeche se bani clip chahiye. Pitch ki line se bani ek clip jodo.",
+    needs_end_view:
+      "Iske liye saamne ya peeche se bani clip chahiye. Agli baar pitch ki line se bani ek clip bhi jodo.",
     no_bowler:
       "Koi bowler nahi dikha. Achhi roshni mein itne paas se video banao ki bowler frame ki ek-tihai height bhare.",
     no_delivery:
@@ -180,9 +181,9 @@ export default {
     poor_tracking:
       "Bowler theek se track nahi ho paaya. Paas se, achhi roshni mein video banao, aur beech mein net ya koi aur na ho.",
     end_on_in_side_slot:
-      "Yeh clip side wali batayi gayi hai, par pitch ki line se bani hai. Ise saamne ya peeche wali clip mein jodo, ya side se video banao.",
+      "Yeh clip side wali batayi gayi hai, par pitch ki line se bani hai. Ise saamne ya peeche wali batakar dobara bhejo, ya side se video banao.",
     side_on_in_end_slot:
-      "Yeh clip saamne ya peeche wali batayi gayi hai, par side se bani hai. Ise side wali clip mein jodo, ya pitch ki line se video banao.",
+      "Yeh clip saamne ya peeche wali batayi gayi hai, par side se bani hai. Ise side wali batakar dobara bhejo, ya pitch ki line se video banao.",
     not_square:
       "Camera bahut tirchhi jagah par hai, jisse angles bigadte hain. Crease ki line mein khade ho aur camera seedha pitch ke aar-paar rakho.",
     camera_tilted: "Camera tedha hai, jisse yeh angle bigadta hai. Phone seedha pakdo ya tripod par rakho.",

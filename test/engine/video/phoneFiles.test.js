@@ -87,6 +87,7 @@ for (const [name, args, expected] of [
   ["hevc.mov", [HEVC, "-tag:v", "hvc1"]],
   ["ten-bit.mp4", [HEVC, "-pix_fmt", "yuv420p10le", TAGGED_BT709]],
   ["vp9.webm", ["-c:v", "libvpx-vp9", "-deadline", "realtime", "-cpu-used", 8, "-b:v", "8M"], { slackMs: 0.6 }],
+  ["old.avi", [H264, "-g", 12]],
   ["odd-size.mp4", ["-vf", "format=yuv444p,scale=853:479,setsar=1", H264]],
   ["wide-pixels.mp4", ["-vf", "scale=480:360,setsar=4/3", H264]],
   ["bt601.mp4", [toBt601(""), H264, BT601]],
@@ -100,6 +101,17 @@ for (const [name, args, expected] of [
     await assertSeeksExactly(path);
   });
 }
+
+test("MPEG-TS, in which a seek overshoots, still gives the right key frames", async () => {
+  const path = await from("camcorder.mts", H264, "-g", 12, "-f", "mpegts");
+  const { clip } = await assertSameAsClean(path);
+  const store = await decodeFrames(clip);
+  const stills = await sharpFrames(clip, store, [58, 79, 86]).finally(store.close);
+  assert.deepEqual(
+    stills.map((still) => likestOf(clean.thumbnails, thumbnail(still))),
+    [58, 79, 86],
+  );
+});
 
 test("4K is tracked at 720p, and gives key frames at its own size", async () => {
   const frames = ALL_FRAMES.filter((frame) => frame % 2 === 0);
@@ -161,6 +173,11 @@ test("Android slow motion that plays for 24 s, tagged 240, is 3 s at 240 fps", a
   const { clip, timesMs } = await decoded(path);
   assert.deepEqual([clip.fps, clip.fpsSource, clip.durationMs, clip.frameCount], [240, "tag", 3000, 720]);
   assertNear(timesMs[480], 2000, 0.1);
+});
+
+test("the tag is still read after the clip is put into Matroska", async () => {
+  const { clip } = await assertSameAsClean(await from("tagged.mkv", SLOWED_TO_30, captureTag(120)), { slackMs: 0.3 });
+  assert.equal(clip.fpsSource, "tag");
 });
 
 test("a slowed export with no tag is refused until its capture rate is stated", async () => {

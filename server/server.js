@@ -8,6 +8,7 @@ import { openJobs } from "./jobs/openJobs.js";
 import { requestSample } from "./sample/sampleJob.js";
 import { SetupError } from "./settings.js";
 import { openStorage } from "./storage/openStorage.js";
+import { requireFfmpeg } from "./tracking/runEngine.js";
 import { sweepWorkFolders } from "./tracking/workFolder.js";
 
 const ENGINE_URL = new URL("../engine/index.js", import.meta.url).href;
@@ -34,6 +35,7 @@ const starting = (part, promise) =>
  * @returns `{ url, services, close() }`
  */
 export async function startServer(settings, { engineUrl = ENGINE_URL, sample = true, logStream } = {}) {
+  if (settings.worker) requireFfmpeg();
   const closers = [];
   const close = async () => {
     while (closers.length > 0) await closers.pop()();

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { latinDigits } from "../../rules/typedNumber.js";
 import { email } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { sendCode, spendCode } from "./emailCodes.js";
@@ -10,7 +11,7 @@ import { userForEmail, userForIdentity } from "./users.js";
 const code = z
   .string()
   .max(40)
-  .overwrite((text) => text.replace(/[\s-]/g, "").replace(/[०-९]/g, (digit) => "०१२३४५६७८९".indexOf(digit)));
+  .overwrite((text) => latinDigits(text).replace(/[\s-]/g, ""));
 
 export async function signInRoutes(app, services) {
   const checkIdToken = idTokenChecker(services);

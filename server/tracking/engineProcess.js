@@ -29,6 +29,8 @@ process.once("message", async ({ task, input }) => {
     tell({ result: await engine[task]({ ...input, onProgress: (progress) => tell({ progress }) }) });
   } catch (error) {
     const { name, code, params, clipIndex, stack, log = "" } = error;
-    tell(name === "ClipRefusal" ? { refusal: { code, params, clipIndex } } : { fault: `${stack}\n${log}` });
+    tell(
+      name === "ClipRefusal" ? { refusal: { code, params, clipIndex } } : { fault: { code, text: `${stack}\n${log}` } },
+    );
   }
 });

@@ -1,12 +1,19 @@
-import { fork } from "node:child_process";
+import { fork, spawnSync } from "node:child_process";
 import { fileURLToPath } from "node:url";
+import { SetupError } from "../settings.js";
 
 const ENGINE_PROCESS = fileURLToPath(new URL("./engineProcess.js", import.meta.url));
 const STDERR_KEPT = 2000;
 
-/** The engine threw, or its process died. The same task may work another time. */
+/** The engine threw, or its process died, and the clip may be why. A full disk is not one of these. */
 export class EngineCrash extends Error {
   name = "EngineCrash";
+}
+
+/** A worker without ffmpeg would take analyses from the queue only to fail them. */
+export function requireFfmpeg() {
+  if (spawnSync("/bin/sh", ["-c", "command -v ffmpeg && command -v ffprobe"]).status === 0) return;
+  throw new SetupError("ffmpeg and ffprobe must be on the PATH to run analyses.");
 }
 
 function killGroup({ pid }) {
@@ -47,7 +54,7 @@ export async function runEngine({ engineUrl, settings }, { task, input, folder, 
       signal.addEventListener("abort", onAbort);
       ended.then((how) => reject(new EngineCrash(`The engine's process ended with ${how}. ${stderr}`)));
       child.on("message", ({ progress, result, refusal, fault }) => {
-        if (fault) reject(new EngineCrash(fault));
+        if (fault) reject(fault.code === "disk_full" ? new Error(fault.text) : new EngineCrash(fault.text));
         else if (refusal) resolve({ failure: refusal });
         else if (result?.status === "failed")
           resolve({ failure: { code: result.failCode, params: result.failParams } });

@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { writeFileSync } from "node:fs";
 import { after, before, test } from "node:test";
 import { runsIn, sideClip } from "../support/standInEngine.js";
 import { startTestServer } from "../support/testServer.js";
@@ -24,6 +25,14 @@ for (const crash of ["throw", "engine"]) {
     assert.equal(runsIn(bad.log).length, 3);
   });
 }
+
+test("an engine that finds the disk full is tried until there is room, since the clip is not at fault", async () => {
+  const diskFullUntil = `${server.folder}/room`;
+  const { user, id, log } = await submit("disk", { diskFullUntil });
+  await waitFor(() => runsIn(log).length > 3, "more tries than a crash gets");
+  writeFileSync(diskFullUntil, "");
+  await expectDoneAndPaidOnce(server, user, id);
+});
 
 test("cancelling or deleting an analysis stops its engine", async () => {
   for (const [method, ending] of [

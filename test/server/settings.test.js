@@ -1,7 +1,13 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import { createServer } from "node:net";
 import { test } from "node:test";
 import { readSettings } from "../../server/settings.js";
+import { bowling } from "../support/command.js";
+import { freePorts } from "../support/freePorts.js";
+import { scratchFolder } from "../support/phoneFiles.js";
 
+const scratch = scratchFolder();
 const SMTP_URL = "smtp://127.0.0.1:2525";
 
 test("SMTP_URL is the one setting that a server needs, and it listens on loopback unless told", () => {
@@ -24,3 +30,24 @@ for (const [env, options, message] of [
     assert.throws(() => readSettings(env, options), { name: "SetupError", message });
   });
 }
+
+test("a command that cannot start says why in one line, with status 2 and no password", async (t) => {
+  const taken = createServer().listen(0, "127.0.0.1");
+  t.after(() => taken.close());
+  await once(taken, "listening");
+  const [closed] = await freePorts(1);
+  for (const [args, env, cause] of [
+    [["serve"], {}, /Set SMTP_URL/],
+    [["serve", "--local", "--port", "http"], {}, /A port is a number/],
+    [["serve", "--local"], { PATH: scratch.folder }, /ffmpeg and ffprobe must be on the PATH/],
+    [["serve", "--local", "--port", taken.address().port], {}, /Could not listen .* already in use/],
+    [["worker"], { DATABASE_URL: `postgres://user:hunter2@127.0.0.1:${closed}/db` }, /Could not open the database/],
+  ]) {
+    const { status, stderr } = await bowling(args, {
+      cwd: scratch.folder,
+      env: { SMTP_URL: "", DATABASE_URL: "", ...env },
+    });
+    assert.match(stderr, cause);
+    assert.deepEqual([status, stderr.trim().split("\n").length, stderr.includes("hunter2")], [2, 1, false]);
+  }
+});

@@ -14,6 +14,7 @@ export const STAND_IN_URL = import.meta.url;
  * - `crash`: "throw", "engine" (its process dies) or "worker" (it kills the worker too)
  * - `log`: a file to which each run adds a line, `<name> <pid>`
  * - `hold`: a file that must exist before the run goes on
+ * - `diskFullUntil`: until this file exists, the run finds the disk full
  * - `holdReporting`: until this file exists, storing the result hangs
  * - `onCorrect`: the same, for corrections
  * - `size`: pads the clip to this many bytes
@@ -78,9 +79,10 @@ async function readScript({ path: file }) {
   return JSON.parse(bytes);
 }
 
-async function follow({ log, name = "run", hold, crash, refuse }) {
+async function follow({ log, name = "run", hold, diskFullUntil, crash, refuse }) {
   if (log) appendFileSync(log, `${name} ${process.pid}\n`);
   if (hold) await waitFor(() => existsSync(hold), "the test to let this run go on");
+  if (diskFullUntil && !existsSync(diskFullUntil)) throw Object.assign(new Error("Full"), { code: "disk_full" });
   if (crash === "throw") throw new Error("The stand-in engine was told to throw");
   if (crash === "worker") process.kill(process.ppid, "SIGKILL");
   if (crash) process.kill(process.pid, "SIGKILL");

@@ -2,11 +2,14 @@
 import { robustSlope } from "../maths/fitting.js";
 import { distance, toDegrees } from "../maths/geometry.js";
 import { median, sum } from "../maths/numbers.js";
-import { HIPS, middleOf, trunkLength } from "../pose/landmarks.js";
-import { between, legOf, SIDES, trunkLean } from "./body.js";
+import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
+import { armAngle, between, legOf, SIDES, trunkLean } from "./body.js";
 
 const MOST_TILT = 9;
-const MOST_YAW = 33;
+// The cosine of 35 degrees from square-on.
+const LEAST_WIDTH = 0.82;
+const ARM_IN_LEGS = 0.7;
+const LEAST_WRIST_CONFIDENCE = 0.5;
 // A phone's main camera has a focal length of about this share of the picture's long side. Zoom only hides yaw.
 const FOCAL_SHARE = 0.8;
 const LEAST_TRAVEL = 1.2;
@@ -37,24 +40,43 @@ function bodySize(points) {
   return sum(bones) / 2 + trunkLength(points);
 }
 
-/** How far from square-on the run is, in degrees: a bowler who is not crossing squarely grows or shrinks as they go. */
-function yawOf(poses, { swing, leg }, track) {
+/** The cosine of the run's angle from square-on: a bowler who is not crossing squarely grows or shrinks as they go. */
+function widthFromGrowth(poses, { swing, leg }, track) {
   const approach = between(poses, swing.upMs - 6 * swing.spanMs, swing.upMs);
   const sample = approach.filter((_, i) => i % Math.ceil(approach.length / MOST_SAMPLES) === 0);
   const places = sample.map((pose) => pose.onGround(middleOf(pose.points, HIPS))[0]);
-  if (!(Math.abs(places.at(-1) - places[0]) > LEAST_TRAVEL * leg)) return 0;
+  if (!(Math.abs(places.at(-1) - places[0]) > LEAST_TRAVEL * leg)) return 1;
   const growth = robustSlope(
     places,
     sample.map(({ points }) => Math.log(bodySize(points))),
   );
-  return toDegrees(Math.atan(Math.abs(growth) * FOCAL_SHARE * Math.max(track.width, track.height)));
+  return Math.cos(Math.atan(growth * FOCAL_SHARE * Math.max(track.width, track.height)));
 }
 
-/** Returns the camera's tilt in degrees, and whether it is too tilted or too far from square-on to measure from. */
+/** The share of its width that the arm's circle keeps in the picture: 1 when square-on, or when too little of it shows. */
+function circleWidth(poses, { swing: { side, direction, upMs, downMs, spanMs }, leg }) {
+  const arms = between(poses, upMs - spanMs / 2, downMs + spanMs / 2)
+    .filter(({ points }) => points[WRISTS[side]][2] > LEAST_WRIST_CONFIDENCE)
+    .map(({ points }) => ({
+      angle: armAngle(points, side, direction),
+      length: distance(points[SHOULDERS[side]], points[WRISTS[side]]),
+    }));
+  const reachNear = (angle) =>
+    Math.max(0, ...arms.filter((arm) => Math.abs(arm.angle - angle) < 32).map(({ length }) => length));
+  const [behind, up, inFront] = [90, 180, 270].map(reachNear);
+  return behind && up && inFront ? Math.min(1, Math.max(behind, inFront) / Math.min(up, ARM_IN_LEGS * leg)) : 1;
+}
+
+/**
+ * Returns the camera's tilt in degrees, the share by which lengths along the run may be squeezed, and whether the camera
+ * is too tilted or too far from square-on to measure from.
+ */
 export function checkCamera(poses, delivery, track) {
   const { swing, plants, leg } = delivery;
   const tilt = Math.abs(plants ? groundSlope(plants, leg) : runUpLean(poses, swing));
   const steadyGround = plants && ![plants.front, plants.back].some((plant) => plant?.drift);
-  const yaw = steadyGround ? yawOf(poses, delivery, track) : 0;
-  return { tilt, yaw, tilted: tilt > MOST_TILT, notSquare: yaw > MOST_YAW };
+  const width = swing.sideOn
+    ? Math.min(circleWidth(poses, delivery), steadyGround ? widthFromGrowth(poses, delivery, track) : 1)
+    : 1;
+  return { tilt, squeeze: 1 - width, tilted: tilt > MOST_TILT, notSquare: width < LEAST_WIDTH };
 }

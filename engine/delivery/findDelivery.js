@@ -6,8 +6,8 @@ import { findSwings } from "./findSwings.js";
 import { footPlant } from "./footPlant.js";
 
 const RUN_UP_STEPS = 4;
-// A foot that the clip opens on counts as planted only if it is this close to the level of the back foot, in leg lengths.
-const SAME_LEVEL = 0.05;
+// How far above the ground's line a planted foot may seem, in leg lengths: beside the back foot, and for each one away.
+const [LEVEL_PLAY, SLOPE_PLAY] = [0.06, 0.08];
 const UNSEEN = { unseen: "timing" };
 // The back foot is planted within this many swings' time before the arm rises.
 const LONGEST_STRIDE = 3.5;
@@ -17,6 +17,15 @@ const isSeen = (instant) => instant?.ms !== undefined;
 /** `instant`, unless it is not before `next`, which means that it was misread. */
 const before = (instant, next) =>
   isSeen(instant) && isSeen(next) && instant.ms >= next.ms ? UNSEEN : (instant ?? UNSEEN);
+
+/** Whether an earlier foot lies on the line through the delivery stride's two, and was not just hanging in the air. */
+function isOnGround(plant, back, front, leg) {
+  if ([plant, back, front].some(({ unseen, drift }) => unseen || drift)) return true;
+  const along = plant.toe[0] - back.toe[0];
+  const slopes = [0, (front.toe[1] - back.toe[1]) / (front.toe[0] - back.toe[0])];
+  const above = Math.min(...slopes.map((slope) => back.toe[1] + slope * along - plant.toe[1]));
+  return above < LEVEL_PLAY * leg + SLOPE_PLAY * Math.abs(along);
+}
 
 function findFeet(poses, swing, release, leg) {
   const { side, upMs, spanMs, top } = swing;
@@ -35,8 +44,8 @@ function findFeet(poses, swing, release, leg) {
   const back = plants.pop();
   // The bound is from the other foot. The same one twice means that a step was missed.
   const missed = plants.at(-1)?.side === back.side;
-  const onGround = ({ partlySeen, toe }) => !partlySeen || Math.abs(toe[1] - back.toe[1]) < SAME_LEVEL * leg;
-  return { front, back, runUp: missed ? [] : plants.filter(onGround) };
+  const lastInAir = plants.findLastIndex((plant) => !isOnGround(plant, back, front, leg));
+  return { front, back, runUp: missed ? [] : plants.slice(lastInAir + 1) };
 }
 
 /**

@@ -37,13 +37,13 @@ function stancesOf(poses, side, direction, leg) {
       interpolate(behinds, times, behind),
     );
     const speed = (1000 * (interpolate(times, behinds, toMs) - interpolate(times, behinds, fromMs))) / (toMs - fromMs);
-    stances.push({ side, fromMs, toMs, speed, partlySeen: aheads[first] < PASSING && first === 0 });
+    stances.push({ side, fromMs, toMs, speed });
   }
   return stances;
 }
 
 /**
- * Each stretch in which a foot is surely planted, as { side, fromMs, toMs, speed, partlySeen }, in time order.
+ * Each stretch in which a foot is surely planted, as { side, fromMs, toMs, speed }, in time order.
  * `speed` is the hips' over that foot, in leg lengths a second.
  */
 export function findStances(poses, { direction, spanMs }, leg) {

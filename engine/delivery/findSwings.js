@@ -10,7 +10,8 @@ const LONGEST_GAP_MS = 150;
 // Heights of the wrist above the shoulder, in trunk lengths: the least for a swing, and the dip that parts two.
 const LEAST_LIFT = 0.5;
 const PARTING_DIP = 0.35;
-const LEAST_SCORE = 0.25;
+// End-on there are fewer signs to go by, so those that there are must be clearer.
+const LEAST_SCORE = { sideOn: 0.25, endOn: 0.5 };
 // The score of a sign that the clip ends too soon to show.
 const UNSEEN = 0.75;
 // Side-on, the feet are further apart than this in the delivery stride, in leg lengths; end-on they are not.
@@ -127,7 +128,7 @@ const leadsInto = (swing, next) =>
 export function findSwings(poses) {
   const swings = unbroken(poses)
     .flatMap(swingsIn)
-    .filter(({ score }) => score >= LEAST_SCORE);
+    .filter(({ score, sideOn }) => score >= (sideOn ? LEAST_SCORE.sideOn : LEAST_SCORE.endOn));
   return swings
     .filter((swing) => !swings.some((next) => leadsInto(swing, next) && next.score > swing.score / 2))
     .sort((a, b) => swingRank(b) - swingRank(a));

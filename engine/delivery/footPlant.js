@@ -2,18 +2,16 @@
 // comes down to its resting place, and toe-off is when the toe leaves it. Distances are in leg lengths.
 import { robustSlope } from "../maths/fitting.js";
 import { distance } from "../maths/geometry.js";
-import { clamp, mean, median, minBy, quantile } from "../maths/numbers.js";
+import { clamp, mean, median, minBy } from "../maths/numbers.js";
 import { ANKLES, HEELS, TOES } from "../pose/landmarks.js";
 import { aheadOfHips, between, frameGapMs, isOutside, nearestPose, SIDES } from "./body.js";
 
 // A real foot rolls and slides while it is planted, so a gap `along` the ground counts for less than one above it.
 // Landmarks wander on a still foot, so the time is read where the gap passes `near` and twice that, and carried on.
-export const P = {
-  landing: { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 1 },
-  leaving: { parts: ["toe"], along: 0.45, near: 0.05, carry: 1.4 },
-  q: 0.5,
-  beside: 0.5,
-};
+const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 1 };
+const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 1.4 };
+// How much of the stay beside one of its ends, in swings' time, gives the foot's resting place there.
+const BESIDE = 0.5;
 const PARTS = { heel: HEELS, toe: TOES, ankle: ANKLES };
 const OTHER_FOOT_HANDICAP = 2;
 const MOST_CARRY_MS = 24;
@@ -42,7 +40,7 @@ function restingPlace(core, side, drift) {
   const ms = mean(core.map((pose) => pose.ms));
   const rest = (joint) => [
     median(groundTrack(core, joint, 0).map((x, i) => x - drift * (core[i].ms - ms))),
-    quantile(groundTrack(core, joint, 1), P.q),
+    median(groundTrack(core, joint, 1)),
   ];
   return {
     ms,
@@ -135,14 +133,14 @@ export function footPlant(poses, { side, fromMs, toMs, ...stance }, { leg, spanM
 
     // A foot goes on settling after it lands, and rolls before it leaves, so the end is read again from just beside it.
     const endMs = rough.ms ?? feet.findLast(({ gap }) => gap <= settings.near)?.ms;
-    const beside = feet.filter(({ ms }) => way * (endMs - ms) >= 0 && way * (endMs - ms) <= P.beside * spanMs);
+    const beside = feet.filter(({ ms }) => way * (endMs - ms) >= 0 && way * (endMs - ms) <= BESIDE * spanMs);
     if (beside.length < 2) return rough;
     const besidePoses = outwardFrom(beside[0].ms).slice(0, beside.length);
     const near = { ...place, ...restingPlace(besidePoses, beside[0].side, place.drift) };
     const fine = edgeOfStay(feetAlong(outwardFrom(beside[0].ms), near, settings, leg), settings, LONGEST_SLIP * spanMs);
     return fine.unseen ? rough : fine;
   }
-  const [landing, leaving] = [edge(-1, P.landing), edge(1, P.leaving)];
+  const [landing, leaving] = [edge(-1, LANDING), edge(1, LEAVING)];
   // A foot pushes off from behind the hips. One that seems to leave sooner was lost, or moved with the camera.
   const early = !leaving.unseen && aheadOfHips(nearestPose(poses, leaving.ms).points, side, direction) > 0;
   return { ...place, landing, leaving: early ? { unseen: "timing" } : leaving };

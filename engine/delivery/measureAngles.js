@@ -30,7 +30,7 @@ function difference(later, earlier) {
 }
 
 /** Returns each angle's result by code, and `liveAngle(name, pose)`: a whole number, or null where none can be shown. */
-export function measureAngles(poses, { swing, leg, instants }, camera) {
+export function measureAngles(poses, { swing, leg, instants, plants }, camera) {
   const stride = between(poses, swing.upMs - 2 * swing.spanMs, swing.downMs);
   const angles = bodyAngles(swing, swing.sideOn ? swing.direction : awayFromArm(poses, swing));
   const readers = Object.fromEntries(
@@ -38,6 +38,8 @@ export function measureAngles(poses, { swing, leg, instants }, camera) {
   );
 
   function inPose(name, pose) {
+    // The model squeezes a leg whose foot is cut off into the picture, and is then sure of it.
+    if (angles[name].standsOn && plants?.front.unseen === "outside") return { reasonCode: "feet_out_of_frame" };
     const result = readers[name](pose.points);
     return result.error > MOST_ERROR[name] ? { reasonCode: "joints_unclear" } : result;
   }

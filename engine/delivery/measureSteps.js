@@ -22,13 +22,13 @@ function evenLandings(runUp) {
 }
 
 /** Each result by code. `clockFault(fromMs, toMs)` gives the reason not to trust a stretch of time. */
-export function measureSteps(poses, { instants, plants, leg, swing }, clockFault) {
+export function measureSteps(poses, { instants, plants, leg, swing }, camera, clockFault) {
   function time(from, to) {
     const [start, end] = [instants[from], instants[to]];
     const unseen = unseenAt(instants, from) ?? unseenAt(instants, to);
     if (unseen) return unseen;
     const [value, error] = [end.ms - start.ms, Math.hypot(start.errorMs, end.errorMs)];
-    const reasonCode = clockFault(start.ms, end.ms) ?? (value > 2 * error ? null : "too_few_frames");
+    const reasonCode = clockFault(start.ms, end.ms) ?? (value > 1.5 * error ? null : "too_few_frames");
     return reasonCode ? { reasonCode } : { value, error };
   }
 
@@ -48,7 +48,7 @@ export function measureSteps(poses, { instants, plants, leg, swing }, clockFault
     if (from.drift || to.drift || !agrees || !(value > 0) || groundSeen < LEAST_GROUND_SEEN)
       return { reasonCode: "camera_motion_unclear" };
     const panned = Math.abs(step.at(-1).onGround([0, 0])[0] - step[0].onGround([0, 0])[0]) / leg;
-    return { value, error: Math.hypot(SPOT_ERROR, LEG_ERROR * value, PAN_ERROR * panned) };
+    return { value, error: Math.hypot(SPOT_ERROR, LEG_ERROR * value, PAN_ERROR * panned, camera.squeeze * value) };
   }
 
   function rhythm() {

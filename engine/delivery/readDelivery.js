@@ -85,7 +85,7 @@ export function readDelivery(track, { view, arm, corrections = {} }) {
 
   const delivery = { ...found, instants: placeInstants(found.instants, corrections, poses, track) };
   const { results, liveAngle } = measureAngles(poses, delivery, camera);
-  if (view === "side") Object.assign(results, measureSteps(poses, delivery, checkClock(poses, found, track)));
+  if (view === "side") Object.assign(results, measureSteps(poses, delivery, camera, checkClock(poses, found, track)));
   const seen = Object.entries(delivery.instants).filter(([name, { unseen }]) => !unseen && name !== "armLevel");
   const moments = Object.fromEntries(seen.map(([name, { frame }]) => [name, frame]));
   const series = (name) =>

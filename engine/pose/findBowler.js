@@ -11,6 +11,8 @@ import { surveyPeople } from "./surveyPeople.js";
 
 const LEAST_LIFT = 0.4;
 const CLEAR_SWEEP = 0.6;
+const SMALLEST_TILE = 300;
+const [CLEAR_HEAT, LEAST_CLEAR_SIGHTINGS] = [0.65, 5];
 const MOST_SUSPECTS = 5;
 const [CHECK_BEFORE_MS, CHECK_AFTER_MS] = [400, 650];
 const SAME_DELIVERY_MS = 1500;
@@ -52,16 +54,16 @@ async function examine(viewer, frames, seen, suspect) {
  */
 export async function findBowler(viewer, frames) {
   const seen = frames.map(() => []);
-  const examined = [];
   const shortSide = Math.min(viewer.width, viewer.height);
   const longSide = Math.max(viewer.width, viewer.height);
   // Small tiles find a distant bowler but cost several times as much, so they are tried only when large ones fail.
   const searches = [
-    { tileSize: shortSide, firstSlot: 2 },
-    { tileSize: Math.min(0.7 * shortSide, 0.28 * longSide), firstSlot: 5 },
+    { tileSize: shortSide, every: 6, firstSlot: 2 },
+    { tileSize: Math.max(SMALLEST_TILE, Math.min(0.7 * shortSide, 0.28 * longSide)), every: 10, firstSlot: 5 },
   ];
-  for (const { tileSize, firstSlot } of searches) {
-    await surveyPeople(viewer, frames, seen, tileSize, firstSlot);
+  for (const search of searches) {
+    await surveyPeople(viewer, frames, seen, search);
+    const examined = [];
     const suspects = seen.flat().filter((sighting) => isSurePerson(sighting) && liftOf(sighting) > LEAST_LIFT);
     for (let tries = 0; tries < MOST_SUSPECTS; tries++) {
       const open = suspects.filter((suspect) => !examined.some(({ covers }) => covers(suspect)));
@@ -83,5 +85,6 @@ export async function findBowler(viewer, frames) {
     ({ points, crop }) => skeletonHeat(points) * Math.sqrt(crop.size),
   );
   const path = clearest ? await followPerson(viewer, frames, seen, clearest) : [];
-  return { path, sightings: path, secondDelivery: false };
+  const real = path.filter(({ points }) => skeletonHeat(points) > CLEAR_HEAT).length >= LEAST_CLEAR_SIGHTINGS;
+  return { path: real ? path : [], sightings: real ? path : [], secondDelivery: false };
 }

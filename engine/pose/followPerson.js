@@ -2,9 +2,9 @@
 import { distance } from "../maths/geometry.js";
 import { mean, median, minBy } from "../maths/numbers.js";
 import { matchSides } from "./clean/sideRepair.js";
-import { cropGap, SAME_PERSON_GAP } from "./crop.js";
+import { cropGap, SAME_PERSON_GAP, toFrame } from "./crop.js";
 import { BODY_CENTRE, skeletonHeat, TRUNK_AND_LEGS } from "./landmarks.js";
-import { isPerson } from "./sighting.js";
+import { isPerson, isSurePerson } from "./sighting.js";
 
 const MEMORY = 4;
 // Of two sightings that both match, the surer is taken, even if it lies a little further off.
@@ -52,10 +52,18 @@ async function nextSighting(viewer, frame, path, { known = [], bystanders, model
     const close = options.filter((option) => mismatch(option, expected, bystanders) < limit);
     return minBy(close, (option) => mismatch(option, expected, bystanders) - HEAT_WORTH * skeletonHeat(option.points));
   };
-  for (const using of models) {
-    if (bestWithin(using === "full" ? SURE : LIKELY)) break;
-    const look = await viewer.look(frame, expected.crop, using);
+  const lookWith = async (using, crop) => {
+    const look = await viewer.look(frame, crop, using);
     if (isPerson(look, viewer)) options.push(look);
+  };
+  for (const using of models) {
+    if (!bestWithin(using === "full" ? SURE : LIKELY)) await lookWith(using, expected.crop);
+  }
+  // In a crop that is too wide the model takes the chest for the hips, and then asks for the same crop again.
+  const best = bestWithin(PLAUSIBLE);
+  if (best && !isSurePerson(best)) {
+    const [x, y] = toFrame(best.crop, 0.5, 0.56);
+    await lookWith("full", { ...best.crop, x, y, size: 0.75 * best.crop.size });
   }
   return bestWithin(PLAUSIBLE);
 }

@@ -4,7 +4,6 @@ import { cropGap, SAME_PERSON_GAP } from "./crop.js";
 import { skeletonHeat } from "./landmarks.js";
 import { isPerson, isSurePerson } from "./sighting.js";
 
-const SEED_EVERY = 6;
 const [WELL_SEEN, CLEARLY_BETTER] = [0.55, 0.08];
 const MOST_DOUBTS = 3;
 const MOST_SEEDS_IN_FRAME = 5;
@@ -32,9 +31,9 @@ async function seedsIn(viewer, frame, tiles) {
  * of what it is shown, so `tileSize` sets the smallest person found. All followers step together, which keeps every
  * core busy and the result the same from run to run.
  */
-export async function surveyPeople(viewer, frames, seen, tileSize, firstSlot) {
+export async function surveyPeople(viewer, frames, seen, { tileSize, every, firstSlot }) {
   const tiles = tilesOf(viewer, tileSize);
-  const slots = range(0, frames.length - 1).filter((slot) => slot % SEED_EVERY === firstSlot);
+  const slots = range(0, frames.length - 1).filter((slot) => slot % every === Math.min(firstSlot, frames.length - 1));
   const seeds = await Promise.all(slots.map((slot) => seedsIn(viewer, frames[slot], tiles)));
   const heatOf = (sighting) => (sighting ? skeletonHeat(sighting.points) : 0);
   const knownAt = (slot, crop) => seen[slot].find((other) => cropGap(other.crop, crop) < SAME_PERSON_GAP);

@@ -1,0 +1,117 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { truthOf, variation } from "../../../drawn/index.js";
+import { range } from "../../../engine/maths/numbers.js";
+import { ARM_PAIRS, LEG_PAIRS, swapSides } from "../../../engine/pose/landmarks.js";
+import { MEASUREMENTS, MOMENTS } from "../../../rules/measurementList.js";
+import { assertNear } from "../../support/assertNear.js";
+import { perfectTrack, read, resampled } from "./tracks.js";
+
+const valuesOf = ({ rows }) => rows.map(({ code, value }) => [code, value]);
+
+for (const seed of [1, 2, 4, 8, 11, 20]) {
+  test(`exact landmarks give the drawn bowler's truth, variation ${seed}`, () => {
+    const [track, truth] = [perfectTrack(variation(seed)), truthOf(variation(seed))];
+    const { moments, row, arm, direction } = read(track);
+    assert.deepEqual([arm, direction], [truth.options.arm, truth.options.direction]);
+    for (const name of MOMENTS) assertNear(track.timesMs[moments[name]], truth.momentsMs[name], 15, name);
+    for (const { code, unit, group } of MEASUREMENTS.filter(({ views }) => views.includes("side"))) {
+      const expected = truth.measurements[code];
+      const tolerance = { deg: group === "arm" ? 20 : group === "feet" ? 10 : 6, ms: 30 }[unit] ?? 0.1 * expected;
+      assertNear(row[code].value, expected, tolerance, code);
+    }
+  });
+}
+
+test("sideways trunk is positive away from the bowling arm, from either end and for either arm", () => {
+  for (const view of ["front", "back"]) {
+    for (const arm of ["right", "left"]) {
+      const options = { view, arm, trunkSideways: 28 };
+      const { rows, moments } = read(perfectTrack(options), { view });
+      assert.deepEqual([rows.map(({ code }) => code), Object.keys(moments)], [["trunk_sideways_release"], ["release"]]);
+      assertNear(rows[0].value, truthOf(options).measurements.trunk_sideways_release, 4, `${view} ${arm}`);
+      assert.ok(rows[0].value > 15);
+    }
+  }
+});
+
+test("a wrong bowling arm in the profile changes nothing but a notice", () => {
+  const track = perfectTrack({ arm: "right" });
+  const [right, wrong] = ["right", "left"].map((arm) => read(track, { arm }));
+  assert.deepEqual(wrong.rows, right.rows);
+  assert.deepEqual([right.notices, wrong.notices, wrong.arm], [[], ["arm_differs"], "right"]);
+});
+
+test("a mirrored picture gives the same values and signs", () => {
+  const track = perfectTrack();
+  const flip = (points) =>
+    swapSides(points, [...ARM_PAIRS, ...LEG_PAIRS]).map(([x, y, sure]) => [track.width - x, y, sure]);
+  const mirrored = { ...track, frames: track.frames.map((points) => points && flip(points)) };
+  assert.deepEqual(valuesOf(read(mirrored)), valuesOf(read(track)));
+});
+
+test("repeated frames do not look like a planted foot", () => {
+  const track = perfectTrack({ fps: 120 });
+  const fourfold = resampled(
+    track,
+    range(0, track.frames.length - 1).flatMap((frame) => [frame, frame, frame, frame]),
+    480,
+  );
+  const [plain, repeated] = [read(track), read(fourfold)];
+  assert.deepEqual(
+    Object.values(repeated.moments),
+    Object.values(plain.moments).map((frame) => 4 * frame),
+  );
+  assertNear(repeated.row.bound_time.value, plain.row.bound_time.value, 1);
+});
+
+test("contacts are still found when a pan was not measured, and step lengths are withheld", () => {
+  const options = { pan: true };
+  const track = perfectTrack(options);
+  const { moments, row } = read({ ...track, camera: track.camera.map(([from, to]) => [from, to, 0, 0]) });
+  for (const name of MOMENTS) assertNear(track.timesMs[moments[name]], truthOf(options).momentsMs[name], 25, name);
+  assert.deepEqual(
+    [row.crossover_step.reasonCode, row.delivery_stride.reasonCode],
+    ["camera_motion_unclear", "camera_motion_unclear"],
+  );
+});
+
+test("the table adds up, and the live readouts equal it at each moment", () => {
+  const { row, series, moments } = read(perfectTrack({ knee: "bend-then-straighten" }));
+  assert.equal(row.front_knee_brace.value, row.front_knee_release.value - row.front_knee_ffc.value);
+  assert.equal(row.trunk_flexion.value, row.trunk_forward_release.value - row.trunk_forward_ffc.value);
+  assert.equal(series.frontKnee[row.front_knee_lowest.frameIndex], row.front_knee_lowest.value);
+  for (const moment of ["ffc", "release"]) {
+    const shown = [series.frontKnee, series.trunk, series.arm].map((values) => values[moments[moment]]);
+    assert.deepEqual(
+      shown,
+      ["front_knee", "trunk_forward", "arm_angle"].map((name) => row[`${name}_${moment}`].value),
+    );
+  }
+});
+
+test("a knee past straight and each foot strike are named", () => {
+  assert.equal(read(perfectTrack({ knee: "past-straight" })).row.front_knee_release.variant, "past_straight");
+  assert.equal(read(perfectTrack({ knee: "collapsing" })).row.front_knee_release.variant, null);
+  const strikes = [20, 3, -15].map((strike) => read(perfectTrack({ strike })).row.foot_strike.variant);
+  assert.deepEqual(strikes, ["heel", "flat", "forefoot"]);
+});
+
+test("a corrected moment moves what depends on it and nothing else", () => {
+  const track = perfectTrack({ knee: "collapsing" });
+  const found = read(track);
+  const ffc = found.moments.ffc + 12;
+  const { row, moments } = read(track, { corrections: { ffc } });
+  assert.equal(moments.ffc, ffc);
+  assertNear(row.bfc_to_ffc_time.value - found.row.bfc_to_ffc_time.value, 50, 3);
+  assert.equal(row.front_knee_ffc.value, found.series.frontKnee[ffc]);
+  assert.ok(row.front_knee_ffc.value < found.row.front_knee_ffc.value - 5);
+  assert.deepEqual([row.bound_time, row.front_knee_release], [found.row.bound_time, found.row.front_knee_release]);
+});
+
+test("uncertainty is wider in ordinary video than in slow motion", () => {
+  const [slow, ordinary] = [240, 30].map((fps) => read(perfectTrack({ fps })).row);
+  for (const code of ["ffc_to_release_time", "bound_time"]) {
+    assert.ok(ordinary[code].uncertainty > 1.5 * slow[code].uncertainty, code);
+  }
+});

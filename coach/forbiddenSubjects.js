@@ -60,7 +60,7 @@ const DEGREES = String.raw`\d ?°`;
 const SUBJECTS = {
   elbow_extension: matcher(
     near(ELBOW, `(?:${BENDING}|${DEGREES})`),
-    `${ARM}(?! (?:and|aur|और) ).{0,14}${ARM_STRAIGHTENING}|(?:bent|straightening of (?:the|your)) (?:bowling )?${ARM}`,
+    `${ARM}(?! (?:and|aur|और) ).{0,14}${ARM_STRAIGHTENING}|(?:bent|(?:straightening|flex|bend|extension) (?:of|in) (?:the|your)) (?:bowling )?${ARM}`,
   ),
   legality: matcher(
     anyWord(
@@ -70,11 +70,11 @@ const SUBJECTS = {
       "अ?वैध*|(?:गैर ?)?कानूनी|(?:ना)?जायज|इ?लीगल*|इल्लीगल|चकिंग|चकर|चक|[भब]ट्टा|संदिग्ध|आईसीसी",
     ),
     unless(THROWING_DRILL, anyWord("throw(?:s|ing|er)?|थ्रो")),
-    anyWord("(?:fair|clean) (?:bowling )?action"),
+    anyWord("(?:fair|clean) (?:bowling )?action|the laws"),
     near(
       anyWord("action|एक्शन"),
       anyWord(
-        "umpire*|अंपायर|laws?|rules|(?:is|looks) (?:fair|clean)|permitted|allowed|banned|valid|niyam*|नियम*|अ?मान्य",
+        "umpire*|officials?|referees?|अंपायर|laws?|rules|(?:is|looks) (?:fair|clean)|permitted|allowed|banned|valid|niyam*|नियम*|अ?मान्य",
       ),
       40,
     ),
@@ -85,6 +85,7 @@ const SUBJECTS = {
       "(?:किमी|कि\\.मी\\.?|किलोमीटर|मील|km) ?(?:/|प्रति|prati) ?(?:घं*|ghant*)|speed ?gun|radar gun",
     ),
     `${anyWord(BALL)} ${OF}${SO_SO}${SPEED}`,
+    unless(ON_FOOT, `${anyWord("balls?|gend*|गेंद")}.{0,20}${SPEED}`),
     `(?:${SPEED}|${PACE}) (?:of|on) (?:the|your|my|that|this) ${anyWord(BALL)}`,
     unless(ON_FOOT, `${anyWord(YOURS)} ${SO_SO}${SPEED}`),
     unless(

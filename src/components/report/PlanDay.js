@@ -9,6 +9,7 @@ import FoldingCard from "../FoldingCard";
 import ListRow from "../ListRow";
 import Pill from "../Pill";
 import { SESSION_LOOKS } from "../training/sessionLooks";
+import { exerciseText } from "../training/trainingWords";
 import DrillRow from "./DrillRow";
 
 function PlanSession({ analysis, session: { id, slot, type, title, balls, exercises } }) {
@@ -43,7 +44,7 @@ function PlanSession({ analysis, session: { id, slot, type, title, balls, exerci
         <DrillRow
           key={exercise.id}
           drill={analysis.drills.find((drill) => drill.id === exercise.id)}
-          dose={exercise.restSec > 0 ? t("training.plan.exercise", exercise) : exercise.reps}
+          dose={exerciseText(exercise)}
         />
       ))}
     </View>

@@ -35,5 +35,7 @@ module.exports = defineConfig([
     // These guard the app bundler's inlining of settings. Node reads the real environment.
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
+  // fast-check is meant to be used through its default export.
+  { files: ["test/**/*.js"], rules: { "import/no-named-as-default-member": "off" } },
   { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },
 ]);

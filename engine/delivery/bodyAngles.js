@@ -45,7 +45,13 @@ export function bodyAngles({ side: arm, direction }, lean) {
       fromVertical: true,
       read: (points) => leanFromUp(points[ANKLES[front]], points[HIPS[front]], -direction),
     },
-    trunk: { joints: [...SHOULDERS, ...HIPS], fromVertical: true, read: (points) => trunkLean(points, lean) },
+    // The further the trunk leans, the more of the far shoulder is hidden and guessed.
+    trunk: {
+      joints: [...SHOULDERS, ...HIPS],
+      shareOfValue: 0.04,
+      fromVertical: true,
+      read: (points) => trunkLean(points, lean),
+    },
     arm: {
       joints: [SHOULDERS[arm], WRISTS[arm]],
       fromVertical: true,
@@ -64,7 +70,7 @@ export function bodyAngles({ side: arm, direction }, lean) {
 }
 
 /** Makes a reader of `angle` for the delivery that `poses` show. It gives { value, error }, or { reasonCode }. */
-export function angleReader({ joints, read, bones = [], standsOn = [] }, poses, leg) {
+export function angleReader({ joints, read, bones = [], standsOn = [], shareOfValue = 0 }, poses, leg) {
   const lengthOf = (points, [a, b]) => distance(points[a], points[b]);
   const usualLengths = bones.map((bone) => median(poses.map(({ points }) => lengthOf(points, bone))));
 
@@ -102,7 +108,8 @@ export function angleReader({ joints, read, bones = [], standsOn = [] }, poses, 
         return ((unwrap(read(nudged) - value) / nudge) * jointError(points, joint)) ** 2;
       }),
     );
-    const sharedError = SHARED_ERROR + SKELETON_DOUBT_ERROR * (1 - skeletonConfidence(points)) ** 2;
+    const sharedError =
+      SHARED_ERROR + shareOfValue * Math.abs(value) + SKELETON_DOUBT_ERROR * (1 - skeletonConfidence(points)) ** 2;
     return { value, error: Math.sqrt(sum(variances) + sharedError ** 2) };
   };
 }

@@ -5,8 +5,8 @@ import { clamp, maxBy, mean } from "../maths/numbers.js";
 import { ELBOWS, WRISTS } from "../pose/landmarks.js";
 import { armAngle, between, frameGapMs, isOutside } from "./body.js";
 
-// How far the arm turns between the wrist's highest point and release: the ball's downward angle, and the hand's lag.
-const TURN_PAST_TOP = 20;
+// The hand trails the wrist and lets go a little past its own top: this long after the wrist's, within these turns.
+const [LAG_MS, LEAST_LAG_TURN, MOST_LAG_TURN] = [17, 10, 24];
 const EARLIEST_TOP = 135;
 const TOP_ARC = 42;
 // The most that the arm turns in one swing's time at its fastest, and how far one reading of it may be out.
@@ -63,13 +63,15 @@ export function findRelease(poses, swing) {
   );
   const topAngle =
     top.length > 2 && fit.acceleration < 0 ? clamp(fit.turnsAt, top[0].angle, top.at(-1).angle) : angles[highest];
+  const speed = (top.at(-1).angle - top[0].angle) / (top.at(-1).pose.ms - top[0].pose.ms);
+  const lagTurn = clamp(LAG_MS * speed, LEAST_LAG_TURN, MOST_LAG_TURN);
   // Where the arm is last seen well past upright and still highest, the top lay between the last two pictures.
-  const releaseAngle = highest === arc.length - 1 && angles.at(-1) > 190 ? angles.at(-1) : topAngle + TURN_PAST_TOP;
+  const releaseAngle = highest === arc.length - 1 && angles.at(-1) > 190 ? angles.at(-1) : topAngle + lagTurn;
   const ms = msAt(releaseAngle);
   const [before, after] = [arc.findLast(({ pose }) => pose.ms <= ms), arc.find(({ pose }) => pose.ms >= ms)];
   const gapMs = after.pose.ms - before.pose.ms;
   // A wrist that is highest well before the arm is upright was lost on the way, not followed over the top.
-  const reached = topAngle >= EARLIEST_TOP && releaseAngle <= angles.at(-1) + TURN_PAST_TOP / 2;
+  const reached = topAngle >= EARLIEST_TOP && releaseAngle <= angles.at(-1) + lagTurn / 2;
   if (!reached || gapMs > Math.max(0.35 * swing.spanMs, 1.5 * frameGapMs(poses, ms))) return {};
 
   const doubt = 1 - mean(top.map(({ pose }) => pose.points[WRISTS[swing.side]][2]));

@@ -1,7 +1,7 @@
 // Finds the bowling arm's swing over the top, which marks a delivery from any view. It watches whichever wrist is
 // higher, so left-right mix-ups do not matter, and sizes its windows by the swing itself, so pace and a wrong capture
 // rate do not either.
-import { maxBy, mean, median, ramp } from "../maths/numbers.js";
+import { mean, median, ramp } from "../maths/numbers.js";
 import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
 import { ankleGap, between, facing, legLength, trunkLean } from "./body.js";
 
@@ -99,7 +99,6 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
   };
   const score = Object.values(signs).reduce((product, sign) => product * sign);
   const side = Math.round(mean(raised.map(higherArm)));
-  globalThis.SW?.(top.frame, side, +sideOn, score, signs);
   return { side, direction, sideOn, sweep: Math.min(behind, inFront), top, upMs, downMs, spanMs, score };
 }
 
@@ -118,7 +117,7 @@ function swingsIn(poses) {
 }
 
 /** Of two swings that look alike, the quicker is the bowling arm's. */
-export const swingRank = ({ score, sideOn, spanMs }) => (score * (sideOn ? 2 : 1)) / Math.sqrt(spanMs);
+const swingRank = ({ score, sideOn, spanMs }) => (score * (sideOn ? 2 : 1)) / Math.sqrt(spanMs);
 
 /** The front arm reaches up and pulls down too, but a quicker swing follows at once. */
 const leadsInto = (swing, next) =>

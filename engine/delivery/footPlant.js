@@ -7,15 +7,15 @@ import { ANKLES, HEELS, TOES } from "../pose/landmarks.js";
 import { aheadOfHips, between, frameGapMs, isOutside, nearestPose, SIDES } from "./body.js";
 
 // A real foot rolls and slides while it is planted, so a gap `along` the ground counts for less than one above it.
-// Landmarks wander on a still foot, so the time is read where the gap passes `near` and twice that, and carried on.
-const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 1 };
-const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 1.4 };
+// Landmarks wander on a still foot, so the time is read where the gap passes FAR and `near`, and carried on.
+const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 0.2 };
+const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 0.35 };
 // How much of the stay beside one of its ends, in swings' time, gives the foot's resting place there.
 const BESIDE = 0.5;
 const PARTS = { heel: HEELS, toe: TOES, ankle: ANKLES };
 const OTHER_FOOT_HANDICAP = 2;
-const MOST_CARRY_MS = 24;
-const GONE = 0.25;
+const MOST_CARRY_MS = 35;
+const [FAR, GONE] = [0.22, 0.25];
 // A foot that is away for less than this many swings' time was only mistaken for the other one.
 const LONGEST_SLIP = 0.5;
 // A planted foot that moves faster than this, in leg lengths a second, shows that the camera's movement is not known.
@@ -23,6 +23,7 @@ const MOST_DRIFT = 1.3;
 const LEAST_SLIDE = 0.08;
 const DRIFTING_ALONG = 0.1;
 const [LEAST_CONFIDENCE, LEAST_PLANTED_CONFIDENCE] = [0.25, 0.4];
+const LEAST_PUSH = 0.05;
 const MOST_OUTSIDE = 0.4;
 
 const groundTrack = (core, joint, axis) => core.map((pose) => pose.onGround(pose.points[joint])[axis]);
@@ -82,7 +83,7 @@ function edgeOfStay(feet, { near, carry }, slipMs) {
   }
   const away = feet.slice(last, end + 1);
   const furthest = Math.max(...away.map(({ gap }) => gap));
-  if (away.length < 2 || away.at(-1).gap <= near || furthest < 1.15 * near) return { unseen: "timing" };
+  if (away.length < 2 || away.at(-1).gap <= near || furthest < 1.8 * near) return { unseen: "timing" };
 
   const landmarks = away.slice(0, 2).flatMap((foot) => foot.landmarks);
   if (landmarks.filter(isOutside).length > 1) return { unseen: "outside" };
@@ -98,12 +99,10 @@ function edgeOfStay(feet, { near, carry }, slipMs) {
     const [from, to] = [away[past - 1], away[past]];
     return from.ms + (to.ms - from.ms) * clamp((level - from.gap) / (to.gap - from.gap), 0, 1);
   };
-  const [nearMs, farMs] = [crossing(near), crossing(Math.min(2 * near, furthest))];
-  // Between pictures that are far apart, the straight line already leans toward the one with the foot at rest.
-  const mostCarryMs = Math.max(0, MOST_CARRY_MS - 0.4 * stepMs);
-  const ms = nearMs + clamp(carry * (nearMs - farMs), -mostCarryMs, mostCarryMs);
+  const [nearMs, farMs] = [crossing(near), crossing(Math.min(FAR, furthest))];
+  const ms = nearMs + clamp(carry * (nearMs - farMs), -MOST_CARRY_MS, MOST_CARRY_MS);
   // The slower the foot, the less sharp the instant.
-  return { ms, errorMs: Math.hypot(6 + 6 * (1 - confidence), 0.35 * (nearMs - farMs), stepMs / 3) };
+  return { ms, errorMs: Math.hypot(6 + 6 * (1 - confidence), 0.14 * (nearMs - farMs), stepMs / 3) };
 }
 
 /**
@@ -142,6 +141,7 @@ export function footPlant(poses, { side, fromMs, toMs, ...stance }, { leg, spanM
   }
   const [landing, leaving] = [edge(-1, LANDING), edge(1, LEAVING)];
   // A foot pushes off from behind the hips. One that seems to leave sooner was lost, or moved with the camera.
-  const early = !leaving.unseen && aheadOfHips(nearestPose(poses, leaving.ms).points, side, direction) > 0;
+  const early =
+    !leaving.unseen && aheadOfHips(nearestPose(poses, leaving.ms).points, side, direction) > -LEAST_PUSH * leg;
   return { ...place, landing, leaving: early ? { unseen: "timing" } : leaving };
 }

@@ -1,6 +1,6 @@
 // The table's angles, and the live readouts that the overlay draws.
 import { unwrap } from "../maths/geometry.js";
-import { minBy, roundTo, sum } from "../maths/numbers.js";
+import { median, minBy, roundTo, sum } from "../maths/numbers.js";
 import { HIPS, middleOf, SHOULDERS } from "../pose/landmarks.js";
 import { between, frameGapMs, nearestPose } from "./body.js";
 import { angleReader, bodyAngles, kneeBend } from "./bodyAngles.js";
@@ -10,6 +10,7 @@ import { firstUnsupported, unseenAt } from "./rows.js";
 const MOST_ERROR = { frontKnee: 8, backKnee: 8, frontLegPlant: 6, trunk: 6, arm: 9, frontFoot: 12 };
 // The slope that uneven ground and a stride off line give a level camera.
 const USUAL_TILT = 3;
+const MOST_FLAT_SLOPE = 18;
 const PAST_STRAIGHT = -3;
 const [HEEL_STRIKE, FOREFOOT_STRIKE] = [8, -2];
 
@@ -84,8 +85,16 @@ export function measureAngles(poses, { swing, leg, instants, plants }, camera) {
   }
 
   function strike(result) {
-    const degrees = Math.round(result.value);
-    return { ...result, variant: degrees > HEEL_STRIKE ? "heel" : degrees < FOREFOOT_STRIKE ? "forefoot" : "flat" };
+    // A flat shoe's heel and toe landmarks are rarely level, so flat is how this foot lies once it is planted.
+    const planted = between(poses, swing.upMs + swing.spanMs / 4, swing.top.ms + swing.spanMs / 8);
+    const flat = median(planted.flatMap((pose) => inPose("frontFoot", pose).value ?? []));
+    const value = result.value - (Math.abs(flat) < MOST_FLAT_SLOPE ? flat : 0);
+    const degrees = Math.round(value);
+    return {
+      ...result,
+      value,
+      variant: degrees > HEEL_STRIKE ? "heel" : degrees < FOREFOOT_STRIKE ? "forefoot" : "flat",
+    };
   }
 
   const [kneeAtFfc, kneeAtRelease] = [at("frontKnee", "ffc"), at("frontKnee", "release")];

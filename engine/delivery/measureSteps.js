@@ -28,7 +28,7 @@ export function measureSteps(poses, { instants, plants, leg, swing }, camera, cl
     const unseen = unseenAt(instants, from) ?? unseenAt(instants, to);
     if (unseen) return unseen;
     const [value, error] = [end.ms - start.ms, Math.hypot(start.errorMs, end.errorMs)];
-    const reasonCode = clockFault(start.ms, end.ms) ?? (value > 1.5 * error ? null : "too_few_frames");
+    const reasonCode = clockFault(start.ms, end.ms) ?? (value > 2 * error ? null : "too_few_frames");
     return reasonCode ? { reasonCode } : { value, error };
   }
 

@@ -66,7 +66,8 @@ const jointsFor = (side) => ({
 export function readDelivery(track, { view, arm, corrections = {} }) {
   const poses = posesOf(track);
   const trackingOk = isTrackingOk(track.frames);
-  const found = findDelivery(poses);
+  // The tracker says which delivery it studied, or with null that it saw none.
+  const found = track.deliveryFrame === null ? null : findDelivery(poses, track.deliveryFrame);
   const camera = found && checkCamera(poses, found, track);
   const problem = problemWith(poses, found, trackingOk, view) ?? (camera.notSquare ? "not_square" : null);
   const side = found?.swing.side ?? Math.abs(ARMS.indexOf(arm));

@@ -1,11 +1,12 @@
 // Chooses the bowler from the whole clip: the person whose arm swings over the top most like a delivery.
-import { findSwings, swingRank } from "../delivery/findSwings.js";
+import { findSwings } from "../delivery/findSwings.js";
 import { maxBy } from "../maths/numbers.js";
 import { fuseSightings } from "./clean/fuseSightings.js";
+import { nameBowlingArm } from "./clean/nameBowlingArm.js";
 import { cropGap, withHeadroom } from "./crop.js";
 import { followPerson } from "./followPerson.js";
 import { cropsAlong } from "./guide.js";
-import { skeletonHeat, wristLift } from "./landmarks.js";
+import { skeletonHeat, trunkLength, wristLift } from "./landmarks.js";
 import { fits, isSurePerson } from "./sighting.js";
 import { surveyPeople } from "./surveyPeople.js";
 
@@ -20,10 +21,13 @@ const SAME_DELIVERY_MS = 1500;
 const liftOf = ({ points }) => Math.min(1.1, Math.max(wristLift(points, 0), wristLift(points, 1)));
 const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points) ** 3;
 
-/** Follows whoever raised an arm in `suspect`, and has the heavy model look at what they did around then. */
-async function examine(viewer, frames, seen, suspect) {
+/** The clearer of two deliveries is the surer and the larger in the picture. */
+const clarityOf = ({ score, sideOn, top: { points } }) =>
+  score * (sideOn ? 2 : 1) * skeletonHeat(points) * Math.sqrt(trunkLength(points));
+
+/** Has the heavy model look at what the person on `path` did around the time that they raised an arm in `suspect`. */
+async function examine(viewer, frames, path, suspect) {
   const { timesMs } = viewer;
-  const path = await followPerson(viewer, frames, seen, suspect);
   const swingsIn = (sightings) => findSwings(fuseSightings(sightings, timesMs));
   const raisedMs = timesMs[suspect.frame];
   const hinted = swingsIn(path).find(
@@ -41,16 +45,15 @@ async function examine(viewer, frames, seen, suspect) {
   const sightings = [...path, ...looks.filter((look) => fits(look, crops[look.frame]))];
   const swing = swingsIn(sightings).find(({ top }) => top.ms >= from && top.ms <= to) ?? hinted;
   const [first, last] = swing ? [swing.top.ms - SAME_DELIVERY_MS, swing.top.ms + SAME_DELIVERY_MS] : [from, to];
-  globalThis.EX?.(suspect.frame, path[0].frame, path.at(-1).frame, hinted?.top.frame, swing?.top.frame);
   const covers = ({ frame, crop }) =>
     crop === suspect.crop ||
     (timesMs[frame] >= first && timesMs[frame] <= last && crops[frame] && cropGap(crop, crops[frame]) < 0.3);
-  return { path, sightings, swing, covers };
+  return { path, sightings, swing: swing && nameBowlingArm(swing, sightings, timesMs), covers };
 }
 
 /**
- * `frames` are the few frames to search. Returns the bowler's path, all their sightings, their swing, and whether there was a second
- * delivery. With no delivery it returns the sightings of whoever was seen best, which may be none.
+ * `frames` are the few frames to search. Returns the bowler's path, all their sightings, their swing, and whether there
+ * was a second delivery. With no delivery it returns the path of whoever was seen best, which may be empty.
  */
 export async function findBowler(viewer, frames) {
   const seen = frames.map(() => []);
@@ -68,10 +71,14 @@ export async function findBowler(viewer, frames) {
     for (let tries = 0; tries < MOST_SUSPECTS; tries++) {
       const open = suspects.filter((suspect) => !examined.some(({ covers }) => covers(suspect)));
       if (!open.length) break;
-      examined.push(await examine(viewer, frames, seen, maxBy(open, promiseOf)));
+      const suspect = maxBy(open, promiseOf);
+      const followed = examined.find(({ path }) => path.includes(suspect))?.path;
+      examined.push(
+        await examine(viewer, frames, followed ?? (await followPerson(viewer, frames, seen, suspect)), suspect),
+      );
     }
     const deliveries = examined.filter(({ swing }) => swing);
-    const best = maxBy(deliveries, ({ swing }) => swingRank(swing) * skeletonHeat(swing.top.points));
+    const best = maxBy(deliveries, ({ swing }) => clarityOf(swing));
     if (best) {
       const second = deliveries.some(
         ({ swing }) =>

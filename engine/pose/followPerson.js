@@ -39,8 +39,7 @@ function postureGap(a, b) {
 function mismatch(sighting, { crop, shirt, last }, bystanders) {
   const colourGap = Math.hypot(...sighting.shirt.map((value, channel) => value - shirt[channel]));
   const doubt = Math.max(0, 0.6 - skeletonHeat(sighting.points));
-  const standsLike = (other) =>
-    cropGap(other.crop, sighting.crop) < 0.3 && postureGap(other, sighting) < 0.6 * postureGap(last, sighting);
+  const standsLike = (other) => postureGap(other, sighting) < 0.6 * postureGap(last, sighting);
   if (bystanders.some(standsLike)) return Infinity;
   return cropGap(sighting.crop, crop) + 0.4 * Math.max(0, colourGap - 0.15) + 0.4 * doubt;
 }
@@ -80,8 +79,10 @@ async function followOneWay(viewer, frames, seen, start, step) {
   let [misses, bystanders] = [0, []];
   for (let slot = frames.indexOf(start.frame) + step; seen[slot] && misses < MOST_MISSES; slot += step) {
     const last = path.at(-1);
-    const isOther = ({ crop, points }) => cropGap(crop, last.crop) > SAME_PERSON_GAP && skeletonHeat(points) > 0.5;
-    if (!misses) bystanders = seen[slot - step].filter(isOther);
+    const { crop: own } = expectationAt(frames[slot - step], path);
+    const isOther = (sighting) => isSurePerson(sighting) && cropGap(sighting.crop, own) > SAME_PERSON_GAP;
+    // While the person is missing, whoever stood beside them is remembered.
+    bystanders = [...(misses ? bystanders : []), ...seen[slot - step].filter(isOther)];
     const next = await nextSighting(viewer, frames[slot], path, {
       known: seen[slot],
       bystanders,

@@ -1,4 +1,4 @@
-import { median, range, weightedMean } from "../maths/numbers.js";
+import { clamp, median, range, weightedMean } from "../maths/numbers.js";
 import { cropFor } from "./crop.js";
 import { skeletonHeat } from "./landmarks.js";
 
@@ -40,6 +40,15 @@ export function cropsAlong(path, timesMs) {
     }
   });
   return crops;
+}
+
+/** `crops`, with the first and last also standing for the frames up to `reachMs` beyond them. */
+export function cropsBeyond(crops, timesMs, reachMs) {
+  const [first, last] = [crops.findIndex(Boolean), crops.length - 1];
+  return timesMs.map((ms, frame) => {
+    const nearest = clamp(frame, first, last);
+    return Math.abs(ms - timesMs[nearest]) <= reachMs ? crops[nearest] : undefined;
+  });
 }
 
 /** As many of `frames` as lie at least `stepMs` apart. */

@@ -12,8 +12,9 @@ const confidenceOf = (heat) => Math.max(0.01, ramp(heat, 0.1, 0.8));
  * `frames` has 33 [x, y, confidence] for each frame with the bowler in it, and `scatter` how far apart the looks at
  * each landmark were. `repeats` are frames that show the picture before again. `camera` has the ground's move in the
  * picture between pairs of frames, as [from, to, dx, dy], and `bounds` is the picture without black bars.
+ * `deliveryFrame` is where the chosen delivery's arm is highest.
  */
-export function storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, secondDelivery }) {
+export function storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, swing, secondDelivery }) {
   const scale = mean([clip.width / store.width, clip.height / store.height]);
   const pixels = (value) => roundTo(value * scale, 1);
   const [left, top, right, bottom] = bounds;
@@ -32,6 +33,7 @@ export function storedTrack({ clip, store, poses, freshFrames, cameraMoves, boun
     fps: clip.fps,
     fpsSource: clip.fpsSource,
     bounds: bounds.map(pixels),
+    deliveryFrame: swing?.top.frame ?? null,
     secondDelivery,
     timesMs: store.timesMs,
     repeats,

@@ -5,38 +5,49 @@ import { findDelivery } from "../delivery/findDelivery.js";
 import { groundedPoses } from "../delivery/posesOf.js";
 import { fuseSightings } from "./clean/fuseSightings.js";
 import { lookClosely, timesAround } from "./closeLooks.js";
+import { toFrame } from "./crop.js";
 import { cropsAlong } from "./guide.js";
+import { BODY_TOP } from "./landmarks.js";
 
 // Times are in swings (the time that the bowling arm is above the shoulder, about 150 ms), so any pace gets as many looks.
 const [STUDY_BEFORE, STUDY_AFTER] = [7, 3.5];
 const THROUGH_STEP = 0.25;
-const CONTACT_REACH = 0.25;
-const MOMENT_REACH = 0.2;
-const LOOKS = { contact: 5, bfc: 10, ffc: 16, release: 18, brace: 6 };
+const [WIDE_REACH, CLOSE_REACH] = [0.25, 0.18];
+// How many looks go to each instant in each round. The trunk tips fastest at release, so its crops take longest to settle.
+const ROUNDS = [
+  { reach: WIDE_REACH, looks: { takeOff: 4, bfc: 4, release: 4, frontToeOff: 4 } },
+  { reach: CLOSE_REACH, looks: { bfc: 9, ffc: 13, brace: 5, release: 5 } },
+  { reach: CLOSE_REACH, looks: { release: 12 } },
+];
 
-function firstRound({ swing: { upMs, downMs, spanMs, top }, instants }, heavyTimes) {
-  const seen = (names) => names.flatMap((name) => instants[name]?.ms ?? []);
-  const [fromMs, toMs] = [instants.bfc?.ms ?? upMs - spanMs, downMs];
+/** Times through the delivery stride that the heavy model has not looked near yet. */
+function gapsThrough({ swing: { upMs, downMs, spanMs }, instants }, heavyTimes) {
+  const halfMs = (downMs - (instants.bfc?.ms ?? upMs - spanMs)) / 2;
   const stepMs = THROUGH_STEP * spanMs;
-  const through = timesAround((fromMs + toMs) / 2, (toMs - fromMs) / 2, Math.round((toMs - fromMs) / stepMs));
-  return [
-    ...through.filter((ms) => heavyTimes.every((done) => Math.abs(done - ms) > stepMs / 2)),
-    ...seen(["takeOff", "bfc", "frontToeOff"]).flatMap((ms) => timesAround(ms, CONTACT_REACH * spanMs, LOOKS.contact)),
-    ...timesAround(instants.release.ms ?? top.ms, CONTACT_REACH * spanMs, LOOKS.contact),
-  ];
+  const times = timesAround(downMs - halfMs, halfMs, Math.round((2 * halfMs) / stepMs));
+  return times.filter((ms) => heavyTimes.every((done) => Math.abs(done - ms) > stepMs / 2));
 }
 
-function secondRound({ swing: { spanMs, top }, instants }, poses) {
+function timesOfRound({ swing: { spanMs, top }, instants }, poses, { reach, looks }) {
   const releaseMs = instants.release.ms ?? top.ms;
-  const moments = Object.entries({ bfc: instants.bfc?.ms, ffc: instants.ffc?.ms, release: releaseMs });
-  const atMoments = moments.flatMap(([name, ms]) => {
+  const halfBraceMs = (releaseMs - instants.ffc?.ms) / 2;
+  return Object.entries(looks).flatMap(([name, count]) => {
+    if (name === "brace") return halfBraceMs ? timesAround(releaseMs - halfBraceMs, 0.6 * halfBraceMs, count) : [];
+    const ms = name === "release" ? releaseMs : instants[name]?.ms;
     if (ms === undefined) return [];
-    // In ordinary video the looks gather on the two frames that the moment may fall on.
-    const reachMs = Math.max(MOMENT_REACH * spanMs, frameGapMs(poses, ms));
-    return timesAround((ms + nearestPose(poses, ms).ms) / 2, reachMs, LOOKS[name]);
+    // In ordinary video the looks gather on the frames that the instant may fall on.
+    const reachMs = Math.max(reach * spanMs, 0.8 * frameGapMs(poses, ms));
+    return timesAround((ms + nearestPose(poses, ms).ms) / 2, reachMs, count);
   });
-  const halfMs = (releaseMs - instants.ffc?.ms) / 2;
-  return halfMs ? [...atMoments, ...timesAround(releaseMs - halfMs, 0.6 * halfMs, LOOKS.brace)] : atMoments;
+}
+
+/** The model reports a tilt about halfway between its crop's and the body's, so the next crop goes as far again. */
+function withTiltCarriedOn(sighting) {
+  const { points, crop, asked } = sighting;
+  const top = toFrame({ ...crop, angle: 2 * crop.angle - asked.angle }, 0.5, 0.1);
+  return sighting.using === "heavy"
+    ? { ...sighting, points: points.with(BODY_TOP, [...top, points[BODY_TOP][2]]) }
+    : sighting;
 }
 
 /** More sightings of the bowler's delivery, among `frames`. */
@@ -46,19 +57,17 @@ export async function studyDelivery(viewer, { sightings, swing }, frames, camera
   const near = between(timed, swing.upMs - STUDY_BEFORE * swing.spanMs, swing.downMs + STUDY_AFTER * swing.spanMs);
   const heavyTimes = near.filter(({ using }) => using === "heavy").map(({ ms }) => ms);
   const added = [];
-  for (const plan of [(delivery) => firstRound(delivery, heavyTimes), secondRound]) {
-    const poses = groundedPoses(fuseSightings([...near, ...added], timesMs, { swing }), cameraMoves, timesMs);
-    const delivery = findDelivery(poses) ?? { swing, instants: { release: {} } };
+  for (const round of ROUNDS) {
+    const fused = fuseSightings([...near, ...added].map(withTiltCarriedOn), timesMs, { swing });
+    const poses = groundedPoses(fused, cameraMoves, timesMs);
+    const delivery = findDelivery(poses, swing.top.frame) ?? { swing, instants: { release: {} } };
     const crops = cropsAlong(poses, timesMs);
-    added.push(
-      ...(await lookClosely(
-        viewer,
-        frames.filter((frame) => crops[frame]),
-        crops,
-        plan(delivery, poses),
-        delivery.swing,
-      )),
-    );
+    const times = [
+      ...timesOfRound(delivery, poses, round),
+      ...(round === ROUNDS[0] ? gapsThrough(delivery, heavyTimes) : []),
+    ];
+    const inReach = frames.filter((frame) => crops[frame]);
+    added.push(...(await lookClosely(viewer, inReach, crops, times, delivery.swing)));
   }
   return added;
 }

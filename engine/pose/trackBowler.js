@@ -1,7 +1,8 @@
 // From a clip's frames to the bowler's track: find them, look at every frame, and look hard where it counts.
 import { fuseSightings } from "./clean/fuseSightings.js";
+import { nameBowlingArm } from "./clean/nameBowlingArm.js";
 import { findBowler } from "./findBowler.js";
-import { cropsAlong, thinOut } from "./guide.js";
+import { cropsAlong, cropsBeyond, thinOut } from "./guide.js";
 import { fits } from "./sighting.js";
 import { storedTrack } from "./storedTrack.js";
 import { studyDelivery } from "./studyDelivery.js";
@@ -36,12 +37,11 @@ async function searchAtOwnPace(viewer, { fpsSource }) {
 }
 
 export async function trackBowler(pool, store, clip, { signal, onProgress } = {}) {
-  const bowler = await searchAtOwnPace(await viewerOf(pool, store, signal), clip);
+  const bowler = await searchAtOwnPace(await viewerOf(pool, store, { signal, onProgress }), clip);
   const { viewer, searchFrames, path, swing, secondDelivery } = bowler;
   const { timesMs, freshFrames } = viewer;
-  onProgress?.(0.3);
 
-  const crops = cropsAlong(path, timesMs);
+  const crops = cropsBeyond(cropsAlong(path, timesMs), timesMs, SEARCH_STEP_MS);
   const frames = freshFrames.filter((frame) => crops[frame]);
   const bounds = await viewer.run("bounds", { frame: swing?.top.frame ?? 0 });
   const seen = new Set(bowler.sightings.map(({ frame }) => frame));
@@ -51,20 +51,14 @@ export async function trackBowler(pool, store, clip, { signal, onProgress } = {}
 
   async function study() {
     if (!swing) return { cameraMoves: [], close: [] };
-    const cameraMoves = await findCameraMoves(
-      viewer,
-      searchFrames.filter((frame) => crops[frame]),
-      crops,
-      bounds,
-    );
-    const close = await studyDelivery(viewer, bowler, frames, cameraMoves);
-    onProgress?.(0.7);
-    return { cameraMoves, close };
+    const watched = searchFrames.filter((frame) => crops[frame]);
+    const cameraMoves = await findCameraMoves(viewer, watched, crops, bounds);
+    return { cameraMoves, close: await studyDelivery(viewer, bowler, frames, cameraMoves) };
   }
   const [{ cameraMoves, close }, quick] = await Promise.all([study(), viewer.lookInSpareTime(requests)]);
 
   const sightings = [...bowler.sightings, ...close, ...quick.filter((look) => fits(look, look.asked))];
-  globalThis.LAB?.({ sightings, frames, swing, freshFrames, cameraMoves, bounds, secondDelivery, timesMs });
-  const poses = fuseSightings(sightings, timesMs, { frames, swing });
-  return storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, secondDelivery });
+  const named = swing && nameBowlingArm(swing, sightings, timesMs);
+  const poses = fuseSightings(sightings, timesMs, { frames, swing: named });
+  return storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, swing, secondDelivery });
 }

@@ -1,11 +1,17 @@
-import { batches } from "../maths/numbers.js";
+import { batches, sum } from "../maths/numbers.js";
 import { findFreshFrames } from "./watchScene.js";
 
 // Enough to keep a process busy while the main one fuses sightings, and few enough not to hold up urgent work.
 const LOOKS_PER_SPARE_TASK = 6;
+// For progress, in units of one look by the lite model.
+const WORK = { lite: 1, full: 2, heavy: 8 };
+const [USUAL_DELIVERY_WORK, USUAL_FRAME_WORK] = [700, 1.2];
 
 /** The pool's tasks on one frame store, with the store's size, its times and the frames that are not repeats. */
-export async function viewerOf(pool, store, signal) {
+export async function viewerOf(pool, store, { signal, onProgress }) {
+  const usualWork = USUAL_DELIVERY_WORK + USUAL_FRAME_WORK * store.frameCount;
+  let work = 0;
+
   async function run(task, details, queue) {
     const result = await pool.run(task, store, details, queue);
     signal?.throwIfAborted();
@@ -13,6 +19,9 @@ export async function viewerOf(pool, store, signal) {
   }
   async function lookAt(requests, queue) {
     const found = await run("look", { requests }, queue);
+    work += sum(requests.map(({ using }) => WORK[using]));
+    // How many looks a clip needs is not known ahead, so the end is only approached.
+    onProgress?.(Math.tanh((1.5 * work) / usualWork));
     return requests.map((request, i) => ({ ...request, ...found[i] }));
   }
   const viewer = {

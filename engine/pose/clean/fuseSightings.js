@@ -12,7 +12,7 @@ const TOLERANCE_IN_CROPS = 0.022;
 const MODEL_WEIGHTS = { heavy: 1, full: 0.15, lite: 0.04 };
 const ALL_JOINTS = range(0, BODY_TOP);
 
-const TILT_TOLERANCE = (8 * Math.PI) / 180;
+const TILT_TOLERANCE = (5 * Math.PI) / 180;
 
 /** A better model counts for more, and so does a look whose crop turned out to be tilted as the body is. */
 const weightOf = ({ using, asked, crop }) =>

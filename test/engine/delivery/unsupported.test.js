@@ -1,7 +1,7 @@
 // Where footage cannot support a number, there must be none, and the right reason.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { truthOf } from "../../../drawn/index.js";
 import { range } from "../../../engine/maths/numbers.js";
 import { MEASUREMENTS } from "../../../rules/measurementList.js";

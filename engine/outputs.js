@@ -14,8 +14,8 @@ export async function drawOutputs(scene, folder, { signal, onProgress }) {
   const failed = new AbortController();
   const stop = signal ? AbortSignal.any([signal, failed.signal]) : failed.signal;
   const jobs = [
-    renderKeyFrames(scene, folder, { signal: stop }),
     renderOverlay(scene, join(folder, "overlay.mp4"), { signal: stop, onProgress }),
+    renderKeyFrames(scene, folder, { signal: stop }),
   ];
   await Promise.all(jobs.map((job) => job.catch((error) => failed.abort(error))));
   stop.throwIfAborted();

@@ -90,11 +90,6 @@ export function checkClock(poses, delivery, { fpsSource, fps }) {
   const jumps = mayChange ? speedJumps(poses, delivery) : [];
   // Whatever was checked above vouches for its own stretch of the clip, and no further than the next change of speed.
   const checkedMs = rates ? instants.bfc.ms : mean([swing.upMs, swing.downMs]);
-  globalThis.CK?.({
-    rate: rates && mean(rates),
-    span: swing.spanMs,
-    jumps: speedJumps(poses, delivery).map((j) => Math.round(j - swing.top.ms)),
-  });
   return (fromMs, toMs) => {
     const [first, last] = [Math.min(fromMs, checkedMs), Math.max(toMs, checkedMs)];
     if (jumps.some((ms) => ms >= first && ms <= last)) return "speed_changes";

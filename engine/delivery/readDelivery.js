@@ -91,7 +91,6 @@ export function readDelivery(track, { view, arm, corrections = {} }) {
   const moments = Object.fromEntries(seen.map(([name, { frame }]) => [name, frame]));
   const series = (name) =>
     view === "side" || name === "trunk" ? seriesOf(track, poses, delivery, (pose) => liveAngle(name, pose)) : none;
-  globalThis.CK?.(camera);
   return {
     ...reading,
     notices: [track.secondDelivery && "two_deliveries", arm && arm !== reading.arm && "arm_differs"].filter(Boolean),

@@ -1,7 +1,7 @@
 // Points are [x, y] in picture pixels, with y growing downward. Angles are in degrees.
 
 export const toDegrees = (radians) => (radians * 180) / Math.PI;
-export const distance = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
+export const distance = (a, b) => Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
 export const midpoint = (a, b) => [(a[0] + b[0]) / 2, (a[1] + b[1]) / 2];
 
 /** The same direction as `angle`, within half a turn of `near`. */

@@ -12,6 +12,8 @@ import { findCameraMoves } from "./watchScene.js";
 const SEARCH_STEP_MS = 29.5;
 const [QUICKEST_SWING_MS, USUAL_SWING_MS] = [80, 150];
 const BLIND_STRETCH = 4;
+// The camera matters from the last steps of the run-up to the follow-through: this many swings either side of release.
+const [WATCHED_BEFORE, WATCHED_AFTER] = [18, 6];
 
 async function search(viewer, stretch) {
   const stretched = { ...viewer, timesMs: viewer.timesMs.map((ms) => ms * stretch) };
@@ -51,7 +53,10 @@ export async function trackBowler(pool, store, clip, { signal, onProgress } = {}
 
   async function study() {
     if (!swing) return { cameraMoves: [], close: [] };
-    const watched = searchFrames.filter((frame) => crops[frame]);
+    const swingsAway = (frame) => (timesMs[frame] - swing.top.ms) / swing.spanMs;
+    const watched = searchFrames.filter(
+      (frame) => crops[frame] && swingsAway(frame) > -WATCHED_BEFORE && swingsAway(frame) < WATCHED_AFTER,
+    );
     const cameraMoves = await findCameraMoves(viewer, watched, crops, bounds);
     return { cameraMoves, close: await studyDelivery(viewer, bowler, frames, cameraMoves) };
   }

@@ -11,6 +11,7 @@ const KEY_FRAME = { width: 864, height: 1080 };
 const SHAPE = KEY_FRAME.width / KEY_FRAME.height;
 // Room for the head, the hand and the labels beyond the outermost landmarks.
 const MARGIN = 1.32;
+const BLURRY_HEIGHT = 360;
 
 /** Where a pose lies along one axis, within the picture's `[from, to]`. With no pose, that is all of the picture. */
 function spanOf(points, axis, [from, to]) {
@@ -89,8 +90,10 @@ export async function renderKeyFrames(scene, folder, { signal } = {}) {
   const poses = frames.map((frame) => track.frames[frame] ?? undefined);
   const crops = cropsAround(poses, track.bounds);
 
-  const shrunk = store.height / clip.height;
-  const worthDecoding = shrunk < 0.8 && crops[0].height * shrunk < KEY_FRAME.height;
+  // Decoding the source again takes a third as long as the first time, so it is done only for a clear gain.
+  const storedHeight = (crops[0].height * store.height) / clip.height;
+  const gain = Math.min(crops[0].height, KEY_FRAME.height) / storedHeight;
+  const worthDecoding = gain > (storedHeight < BLURRY_HEIGHT ? 1.25 : 1.75);
   const stills = worthDecoding
     ? await sharpFrames(clip, store, frames, { signal })
     : frames.map((frame) => storedFrame(store, frame));

@@ -19,9 +19,8 @@ const tenths = (value) => Math.round(value * 10) / 10;
 function tagsOf({ path, colour, opacity = 1, edge, text, at = [0, 0], size, align = "centre" }, paint) {
   const place = `\\pos(${tenths(at[0])},${tenths(at[1])})`;
   if (text) return `{${place}\\an${ALIGNMENT[align]}\\fs${tenths(size * FONT.linePerEm)}}${text}`;
-  const [red, green, blue] = paint(colour).map(hex);
   const alpha = opacity < 1 ? `\\1a&H${hex(255 * (1 - opacity))}&` : "";
-  return `{${place}\\c&H${blue}${green}${red}&${alpha}${edge ? `\\bord${edge}` : ""}${IN_EIGHTHS}}${path}`;
+  return `{${place}\\c&H${paint(colour)}&${alpha}${edge ? `\\bord${edge}` : ""}${IN_EIGHTHS}}${path}`;
 }
 
 /** Subtitle times are in hundredths of a second, so a frame's drawing starts half a frame early to be safely on it. */
@@ -35,7 +34,12 @@ function startOfFrame(frame, fps) {
  * @param options.onVideo whether it is drawn on BT.709 video, and not on an RGB picture
  */
 export function subtitleScript(cues, { width, height, fps = 1, onVideo = false }) {
-  const paint = onVideo ? forBt709Video : (colour) => colour;
+  const paints = new Map();
+  const paint = (colour) => {
+    const key = colour[0] * 65536 + colour[1] * 256 + colour[2];
+    if (!paints.has(key)) paints.set(key, (onVideo ? forBt709Video(colour) : colour).map(hex).reverse().join(""));
+    return paints.get(key);
+  };
   const events = Array.from(cues, ({ first, last, shapes }) => {
     const times = `${startOfFrame(first, fps)},${startOfFrame(last + 1, fps)}`;
     return shapes.map((shape) => `Dialogue: 0,${times},Default,${tagsOf(shape, paint)}`).join("\n");

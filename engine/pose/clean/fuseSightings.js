@@ -41,6 +41,11 @@ function doubtDroppedArm(points, ms, swing) {
 /** A skeleton at each of `frames` that has a sighting, or lies in a short gap between two. */
 function smooth(sightings, timesMs, frames, joints) {
   const times = sightings.map(({ frame }) => timesMs[frame]);
+  const samples = joints.map((joint) => {
+    const flat = new Float64Array(3 * sightings.length);
+    sightings.forEach(({ points }, i) => flat.set(points[joint], 3 * i));
+    return flat;
+  });
   const skeletons = [];
   let next = 0;
   for (const frame of frames) {
@@ -53,17 +58,16 @@ function smooth(sightings, timesMs, frames, joints) {
     while (now - times[first - 1] < KERNEL_REACH * width) first--;
     while (times[end] - now < KERNEL_REACH * width) end++;
     const near = sightings.slice(first, end);
-    const offsets = near.map((_, i) => (times[first + i] - now) / width);
-    const weights = near.map((sighting, i) => weightOf(sighting) * Math.exp(-(offsets[i] ** 2) / 2));
-    const tolerance = TOLERANCE_IN_CROPS * median(near.map(({ crop }) => crop.size));
+    const offsets = new Float64Array(near.map((_, i) => (times[first + i] - now) / width));
+    const weights = offsets.map((offset, i) => weightOf(near[i]) * Math.exp(-(offset ** 2) / 2));
+    const window = {
+      first,
+      offsets,
+      weights,
+      tolerance: TOLERANCE_IN_CROPS * median(near.map(({ crop }) => crop.size)),
+    };
     skeletons[frame] = [];
-    for (const joint of joints) {
-      const samples = near.map(({ points }, i) => {
-        const [x, y, heat] = points[joint];
-        return { t: offsets[i], x, y, heat, weight: weights[i] * (heat * heat + 0.001) };
-      });
-      skeletons[frame][joint] = fitJoint(samples, tolerance);
-    }
+    joints.forEach((joint, i) => (skeletons[frame][joint] = fitJoint(samples[i], window)));
   }
   return skeletons;
 }

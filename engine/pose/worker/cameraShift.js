@@ -10,8 +10,12 @@ const MOST_DIFFERENCE = 20;
 function patchesAround([left, top, right, bottom], crop) {
   const spacing = Math.min(crop.size / 5, Math.max(right - left, bottom - top) / 12);
   const feetY = Math.min(bottom, crop.y + 0.33 * crop.size);
-  return range(-5, 2)
-    .flatMap((row) => range(-6, 6).map((column) => ({ x: crop.x + column * spacing, y: feetY + row * spacing, row })))
+  return range(-4, 2)
+    .flatMap((row) =>
+      range(-6, 6)
+        .filter((column) => Math.abs(row) < 2 || (row + column) % 2)
+        .map((column) => ({ x: crop.x + column * spacing, y: feetY + row * spacing, row })),
+    )
     .filter(({ x, y }) => Math.min(x - left, y - top, right - x, bottom - y) > 16)
     .filter(({ x, y }) => Math.abs(x - crop.x) > 0.25 * crop.size || y > feetY + 0.1 * crop.size)
     .map(({ x, y, row }) => ({ x, y, weight: 1 / (1 + Math.abs(row) / 2) }));

@@ -36,6 +36,9 @@ function queryString(query = {}) {
   return given.length ? `?${new URLSearchParams(given)}` : "";
 }
 
+// Chromium sends a Blob much faster than the same bytes in an array, and React Native cannot make a Blob from bytes.
+const asBody = (bytes) => (Platform.OS === "web" ? new Blob([bytes]) : bytes);
+
 async function readAnswer(response, asBytes) {
   if (response.ok && asBytes) return new Uint8Array(await response.arrayBuffer());
   const text = await response.text();
@@ -67,7 +70,7 @@ export async function api(path, options = {}) {
     response = await fetch(serverUrl(path) + queryString(query), {
       method,
       signal: controller.signal,
-      body: bytes ?? (body && JSON.stringify(body)),
+      body: bytes ? asBody(bytes) : body && JSON.stringify(body),
       headers: {
         ...authHeaders(),
         ...(body && { "Content-Type": "application/json" }),

@@ -26,7 +26,7 @@ const DOUBLE_TAP_ZOOM = 2;
 export default function PinchZoom({ ref, aspectRatio, onZoomed, children }) {
   const [area, setArea] = useState({ width: 0, height: 0 });
   const [zoomed, setZoomed] = useState(false);
-  const width = Math.min(area.width, area.height * aspectRatio);
+  const width = Math.min(area.width, Math.ceil(area.height * aspectRatio));
   const height = width / aspectRatio;
   const zoom = useSharedValue(1);
   // The point of the picture that is at the centre of the frame, from the picture's own centre and before zooming.

@@ -14,10 +14,11 @@ import StatusSteps from "../components/status/StatusSteps";
 import Uploading from "../components/status/Uploading";
 import { cancelAnalysis, deleteAnalysis, discardUpload } from "../state/analysisActions";
 import { useClipOutbox, useUploadProgress } from "../state/clipOutbox";
+import { coverageOf } from "../utils/measurementLook";
 
 function Finished({ analysis }) {
   const { t } = useTranslation();
-  const valid = analysis.measurements.filter(({ status }) => status === "valid").length;
+
   return (
     <NightCard>
       <KeyFrameStrip analysis={analysis} />
@@ -25,7 +26,7 @@ function Finished({ analysis }) {
         {t("status.readyTitle")}
       </AppText>
       <AppText className="px-4 pb-4 text-center text-night-text">
-        {t("analysis.measured", { valid, total: analysis.measurements.length })}
+        {t("analysis.measured", coverageOf(analysis))}
       </AppText>
     </NightCard>
   );

@@ -50,7 +50,7 @@ async function advance(upload, { signal, onHeadway }) {
 
 async function stopFor(upload, error) {
   // The analysis was deleted on another phone.
-  if (error.status === 404 && upload.analysisId) return removeUpload(upload);
+  if (error.code === "not_found" && upload.analysisId) return removeUpload(upload);
   if (error.status === 402) refreshUser();
   const { status, code, message, details } = error;
   return changeUpload(upload.key, { refusal: { status, code, message, details } });
@@ -87,6 +87,13 @@ export async function sendUpload(key, signal) {
   }
 }
 
+/** A stopped upload keeps its clips for Retry. Once its analysis is deleted on another phone, nothing can use them. */
+export async function dropOrphanedUploads() {
+  for (const upload of useClipOutbox.getState().uploads.filter(({ refusal, analysisId }) => refusal && analysisId)) {
+    await api(`/analyses/${upload.analysisId}`).catch((error) => error.code === "not_found" && removeUpload(upload));
+  }
+}
+
 /** Sends the queue, oldest first, whenever there is a connection. */
 export function useUploadQueue() {
   const online = useOnline();
@@ -97,4 +104,7 @@ export function useUploadQueue() {
     sendUpload(key, controller.signal);
     return () => controller.abort();
   }, [online, key]);
+  useEffect(() => {
+    if (online) dropOrphanedUploads();
+  }, [online]);
 }

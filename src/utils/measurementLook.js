@@ -15,3 +15,9 @@ const AT_MOMENT = {
 /** The angles that were taken from one clip at one moment. */
 export const anglesAt = ({ measurements }, clipIndex, type) =>
   measurements.filter((row) => row.clipIndex === clipIndex && AT_MOMENT[type].includes(row.code));
+
+/** How many measurements the footage supported, as the blanks of "analysis.measured". */
+export const coverageOf = ({ measurements }) => ({
+  valid: measurements.filter(({ status }) => status === "valid").length,
+  total: measurements.length,
+});

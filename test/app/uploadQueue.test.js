@@ -4,7 +4,7 @@ import { queryClient } from "../../src/api/queryClient";
 import { resumeAccount } from "../../src/state/account";
 import { eraseAccountData } from "../../src/state/accountStorage";
 import { fillSlot, submitDraft, useClipOutbox } from "../../src/state/clipOutbox";
-import { sendUpload } from "../../src/state/uploadQueue";
+import { dropOrphanedUploads, sendUpload } from "../../src/state/uploadQueue";
 import { disk, File } from "./support/phoneFiles";
 import { answer, refusal, signInAs, userWithId } from "./support/signedIn";
 
@@ -120,6 +120,18 @@ test("a refusal stops the upload and keeps its clip", async () => {
   await send(await queueClip());
   expect(useClipOutbox.getState().uploads).toMatchObject([{ analysisId: null, refusal: { code: "payment_required" } }]);
   expect(disk.size).toBe(1);
+});
+
+test("a cancelled upload keeps its clip for Retry, until its analysis is deleted", async () => {
+  const clips = [{ sizeBytes: VIDEO.length, receivedBytes: 0 }];
+  interfere = () => answer(200, { id: "a1", status: "failed", failCode: "cancelled", clips });
+  await send(await queueClip());
+  await dropOrphanedUploads();
+  expect(disk.size).toBe(1);
+
+  interfere = () => refusal(404, "not_found");
+  await dropOrphanedUploads();
+  expect([disk.size, useClipOutbox.getState().uploads]).toEqual([0, []]);
 });
 
 test("a clip that has gone from the phone is reported, not retried for ever", async () => {

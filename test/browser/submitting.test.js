@@ -9,7 +9,7 @@ import { waitFor } from "../support/waitFor.js";
 import { offerFile, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
 import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
 
-const app = webAppForTests({ local: false });
+const app = webAppForTests({ local: false, sample: true });
 const scripted = (script) => ({ name: "clip.mp4", mimeType: "video/mp4", buffer: standInClip(script) });
 const analysesOf = async (bowler) => (await bowler.get("/analyses")).body.analyses;
 
@@ -55,6 +55,17 @@ test("a new user signs in by code, answers the questions in Hindi, and is still 
   await seeText(page, "पहली गेंद रिकॉर्ड करें");
   const { displayName, bowlingArm, appLang, reportLang } = await (await app.server.signIn("new@example.com")).me();
   assert.deepEqual([displayName, bowlingArm, appLang, reportLang], ["गेंदबाज़", "left", "hi", "hinglish"]);
+});
+
+test("a new user can explore the sample, which is marked as one and cannot be changed", async () => {
+  const { page } = await app.open();
+  await page.getByRole("button", { name: "Explore a sample result" }).click();
+  await page.getByRole("heading", { name: "Sample result" }).waitFor();
+  await press(page, "Release");
+  await seeText(page, "Look for a firm front knee");
+  assert.equal(await page.getByRole("button", { name: /Not the right frame|Delete analysis/ }).count(), 0);
+  await press(page, "Report", "tab");
+  await seeText(page, "Part of a full analysis");
 });
 
 test("clips are checked before they are uploaded, and a refused one leaves the slot as it was", async () => {

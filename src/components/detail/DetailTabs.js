@@ -34,6 +34,7 @@ export default function DetailTabs({ analysis, tab, onChange }) {
           <Touchable
             key={name}
             role="tab"
+            aria-label={t(`detail.tabs.${name}`)}
             aria-selected={chosen}
             accessibilityHint={locked ? t("detail.locked") : undefined}
             className={classes("grow items-center rounded-control py-1", chosen && "bg-white")}

@@ -28,7 +28,7 @@ export default function MeasurementRow({ row, onPress, className }) {
               icon={valid ? "checkmark" : "eye-off"}
               label={t(valid ? "detail.valid" : "detail.unsupported")}
             />
-            <Pill tone="hint" label={words.view(row.sourceView)} />
+            {row.clipIndex !== null && <Pill tone="hint" label={words.view(row.sourceView)} />}
           </View>
         </View>
         {valid && (

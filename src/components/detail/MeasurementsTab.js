@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GROUP_COLOURS } from "../../../rules/measurementList";
-import { definitionOf } from "../../utils/measurementLook";
+import { coverageOf, definitionOf } from "../../utils/measurementLook";
 import { useWords } from "../../utils/useWords";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
@@ -15,7 +15,7 @@ export default function MeasurementsTab({ analysis, onShow }) {
   const { t } = useTranslation();
   const words = useWords();
   const { measurements, clips, arm } = analysis;
-  const valid = measurements.filter(({ status }) => status === "valid").length;
+
   const showing = ({ clipIndex, frameIndex, code }) =>
     frameIndex !== null && clips[clipIndex]?.overlayUrl
       ? () => onShow({ clipIndex, frame: frameIndex, code })
@@ -25,7 +25,7 @@ export default function MeasurementsTab({ analysis, onShow }) {
     <>
       <AngleChart clips={clips} />
       <AppText variant="caption" className="px-1">
-        {`${words.arm(arm)} · ${t("analysis.measured", { valid, total: measurements.length })} ${t("detail.readingNote")}`}
+        {`${words.arm(arm)} · ${t("analysis.measured", coverageOf(analysis))} ${t("detail.readingNote")}`}
       </AppText>
       {Object.entries(GROUP_COLOURS).map(([group, colour]) => (
         <GlassCard key={group}>

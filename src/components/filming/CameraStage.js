@@ -57,7 +57,11 @@ export default function CameraStage({ slot, onClose, onPick, onRecorded }) {
         <FramingOverlay view={SLOT_VIEWS[slot]} countdown={-take.seconds} quiet={recording} />
       </View>
       <View className="w-full max-w-[560px] gap-2 self-center p-4">
-        {fps > 0 ? <RecordControls take={take} onPick={onPick} /> : <OwnCameraSteps onPick={onPick} />}
+        {fps === 0 ? (
+          <OwnCameraSteps onPick={onPick} />
+        ) : (
+          <RecordControls take={take} ready={fps > 0} onPick={onPick} />
+        )}
       </View>
     </View>
   );

@@ -9,7 +9,7 @@ import Touchable from "../Touchable";
 
 const DELAYS = [0, 5, 10, 20];
 
-export default function RecordControls({ take, onPick }) {
+export default function RecordControls({ take, ready, onPick }) {
   const { t } = useTranslation();
   const [turns, setTurns] = useState(0);
   const delay = DELAYS[turns % DELAYS.length];
@@ -29,6 +29,7 @@ export default function RecordControls({ take, onPick }) {
       </View>
       <Touchable
         aria-label={t(running ? "film.stop" : "newAnalysis.record")}
+        disabled={!ready}
         className="h-20 w-20 items-center rounded-full border-4 border-white"
         onPress={() => (running ? take.stop() : take.start(delay))}
       >

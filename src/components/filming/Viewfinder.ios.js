@@ -21,8 +21,8 @@ export default function Viewfinder({ ref, active, onRate, onError }) {
   const constraints = useMemo(() => (fps ? [{ fps }] : []), [fps]);
 
   useEffect(() => {
-    if (!fps) onRate(0);
-  }, [fps, onRate]);
+    if (device && !fps) onRate(0);
+  }, [device, fps, onRate]);
 
   useImperativeHandle(ref, () => ({
     record: () =>

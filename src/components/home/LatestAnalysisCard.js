@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useAnalysis } from "../../api/analyses";
+import { coverageOf } from "../../utils/measurementLook";
 import { useAnalysisCaption } from "../analysis/AnalysisRow";
 import FigureRow from "../analysis/FigureRow";
 import KeyFrameStrip from "../analysis/KeyFrameStrip";
@@ -9,13 +10,16 @@ import Icon from "../Icon";
 import NightCard from "../NightCard";
 import Touchable from "../Touchable";
 
-const HEADLINE_CODES = ["front_knee_release", "trunk_forward_release", "ffc_to_release_time"];
+const HEADLINE_CODES = ["front_knee_release", "front_knee_brace", "trunk_forward_release"];
 
 export default function LatestAnalysisCard({ summary, onPress }) {
   const { t } = useTranslation();
   const caption = useAnalysisCaption(summary);
   const analysis = useAnalysis(summary.id).data;
-  const measurements = analysis?.measurements ?? [];
+  const headline = (analysis?.measurements ?? []).filter(
+    ({ code, status }) => status === "valid" && HEADLINE_CODES.includes(code),
+  );
+  const coverage = coverageOf(analysis ?? { measurements: [] });
   return (
     <Touchable onPress={onPress}>
       <NightCard>
@@ -37,7 +41,20 @@ export default function LatestAnalysisCard({ summary, onPress }) {
             )}
             <Icon name="chevron-forward" size={20} colour="white" />
           </View>
-          <FigureRow onNight rows={measurements.filter(({ code }) => HEADLINE_CODES.includes(code))} />
+          {headline.length > 0 && (
+            <View className="gap-1">
+              <AppText variant="caption" className="font-semibold text-night-text">
+                {t("home.atRelease")}
+              </AppText>
+              <FigureRow onNight rows={headline} />
+            </View>
+          )}
+          {/* A score or a figure that rests on little should say so. */}
+          {coverage.valid < coverage.total / 2 && (
+            <AppText variant="caption" className="text-night-text">
+              {t("analysis.measured", coverage)}
+            </AppText>
+          )}
         </View>
       </NightCard>
     </Touchable>

@@ -24,7 +24,7 @@ function Readout({ clip, playhead }) {
   const frame = usePlayhead(playhead, (state) => state.frame);
   return (
     <View className="-mb-2 flex-row justify-between px-1">
-      <AppText variant="caption" className="tabular-nums text-night-text">
+      <AppText variant="caption" className="text-night-text" style={{ fontVariant: ["tabular-nums"] }}>
         {t("detail.frameOf", { frame, last: clip.frameCount - 1 })}
       </AppText>
       <AppText variant="caption" className="text-night-text">

@@ -12,7 +12,7 @@ import PinchZoom from "../PinchZoom";
 
 const FILL = { width: "100%", height: "100%" };
 const CLOSER = 1.6;
-const MOST_OF_SCREEN_HEIGHT = 0.46;
+const MOST_OF_SCREEN_HEIGHT = 0.38;
 
 function Video({ url, aspectRatio, playhead, onRetry, onFailed }) {
   const { t } = useTranslation();

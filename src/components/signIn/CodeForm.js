@@ -47,7 +47,7 @@ export default function CodeForm({ email, local, onChangeEmail }) {
 
   return (
     <>
-      <AppText>{local ? t("account.codeLocal") : t("account.codeSent", { email })}</AppText>
+      <AppText>{t(local ? "account.codeLocal" : "account.codeSent", { email })}</AppText>
       <TextField
         label={t("account.code")}
         value={typed}

@@ -22,6 +22,15 @@ export const press = (page, name, role = "button") => page.getByRole(role, { nam
 
 export const openTab = (page, name) => page.getByRole("tablist").last().getByLabel(name, { exact: true }).click();
 
+/** What a browser has stored once `bowler` has signed in. */
+export async function signedInState(bowler, appLang = "en") {
+  const account = { state: { user: await bowler.me(), appLang, expiredEmail: null }, version: 1 };
+  return [
+    { name: "signInToken", value: bowler.token },
+    { name: "account", value: JSON.stringify(account) },
+  ];
+}
+
 /**
  * Starts one server and one Chromium for a test file, and closes them after it. `options` are startTestServer's.
  * A test fails if a page throws.
@@ -51,11 +60,7 @@ export function webAppForTests(options = {}) {
       if (!(await bowler.me()).profileComplete) {
         await bowler.patch("/me", { displayName: name, bowlingArm: "right", appLang: lang, reportLang: "en" });
       }
-      const account = { state: { user: await bowler.me(), appLang: lang, expiredEmail: null }, version: 1 };
-      const localStorage = [
-        { name: "signInToken", value: bowler.token },
-        { name: "account", value: JSON.stringify(account) },
-      ];
+      const localStorage = await signedInState(bowler, lang);
       const storageState = { cookies: [], origins: [{ origin: app.server.url, localStorage }] };
       const page = await app.openSignedOut({ storageState, ...contextOptions });
       await page.getByRole("tablist").last().waitFor();

@@ -1,0 +1,60 @@
+// The fixture is everything that release 0.1 keeps in AsyncStorage, taken from the running app. Never edit it: every
+// later release has to open it whole, and adds a fixture of its own when it changes what is stored.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import App from "../../App";
+import { queryClient } from "../../src/api/queryClient";
+import { useClipOutbox } from "../../src/state/clipOutbox";
+import { useReceipts } from "../../src/state/receipts";
+import { useTimerStore } from "../../src/state/sessionTimer";
+import { useTrainingLog } from "../../src/state/trainingLog";
+import { writeToken } from "../../src/utils/tokenVault";
+import STORED from "./fixtures/storedState-0.1.json";
+
+jest.mock("expo-file-system", () => require("./support/phoneFiles"));
+jest.mock("expo-media-library", () => ({}));
+jest.mock("react-native-vision-camera", () => ({}));
+jest.mock("expo-video", () => {
+  const player = { status: "loading", addListener: () => ({ remove() {} }) };
+  return { useVideoPlayer: () => player, VideoView: () => null };
+});
+
+const storedAt = (part) => JSON.parse(Object.entries(STORED).find(([key]) => key.includes(part))[1]).state;
+const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  global.fetch = () => Promise.reject(new TypeError("Network request failed"));
+  await AsyncStorage.multiSet(Object.entries(STORED));
+  await writeToken("token");
+  await render(<App />);
+  await screen.findByText("Hello, Bowler");
+});
+afterEach(() => queryClient.clear());
+
+test("work that has not reached the server is all there", () => {
+  expect(useClipOutbox.getState()).toMatchObject({
+    draft: { side: { name: "delivery.mp4", facts: { frameCount: 540 } } },
+    uploads: [
+      { analysisId: null, request: { tier: "full", clips: [{ view: "side" }] }, fileKeys: [expect.any(String)] },
+    ],
+  });
+  expect(useReceipts.getState().waiting).toMatchObject([{ productId: "credits_1" }]);
+  expect(useTrainingLog.getState()).toMatchObject(storedAt(":training-log"));
+  expect(useTrainingLog.getState().sessions.map(({ syncState }) => syncState)).toEqual(["local", "synced"]);
+  expect(useTimerStore.getState().timer).toMatchObject({ type: "bowling", taps: [6, 1] });
+});
+
+test("with no connection, the phone's app shows the waiting upload and the last result", async () => {
+  await screen.findByText("Waiting to upload");
+  await press(/Latest analysis/);
+  await press("Front-foot contact");
+  expect(screen.getByText(/Look for a long front leg/)).toBeOnTheScreen();
+
+  await press("Key frames", "tab");
+  expect(screen.getByRole("button", { name: "Zoom: Release" })).toBeOnTheScreen();
+
+  await press("Measurements", "tab");
+  const [{ value }] = storedAt('cache-["analysis",').data.measurements;
+  expect(screen.getByTestId("front_knee_ffc")).toHaveTextContent(`${value}°`, { exact: false });
+});

@@ -13,7 +13,7 @@ const CENTRE_NOISE = 0.015;
 const LEAST_FALL = 0.06;
 const [QUICKEST_SWING_MS, SLOWEST_SWING_MS] = [85, 380];
 // A change of speed shows both in the bowler's travel and in their legs. Speeds are in leg lengths for each swing's time.
-const MOST_SPEED_JUMP = 1.7;
+const [MOST_TRAVEL_JUMP, MOST_WORK_JUMP] = [1.7, 1.3];
 const LEAST_SPEED = 0.2;
 
 // Shares of the body's mass, gathered at the joints.
@@ -72,9 +72,8 @@ function speedJumps(poses, { instants: { ffc }, swing: { upMs, downMs, spanMs, d
   return range(4, steps.length - 4).flatMap((i) => {
     const over = (from, kind) => Math.max(LEAST_SPEED, sum(steps.slice(from, from + 4).map((step) => step[kind])));
     const [travel, work] = ["travel", "work"].map((kind) => over(i, kind) / over(i - 4, kind));
-    const faster = travel > MOST_SPEED_JUMP && work > Math.sqrt(MOST_SPEED_JUMP);
-    const slower =
-      travel < 1 / MOST_SPEED_JUMP && work < 1 / Math.sqrt(MOST_SPEED_JUMP) && marks[i + 2] < (ffc.ms ?? upMs);
+    const faster = travel > MOST_TRAVEL_JUMP && work > MOST_WORK_JUMP;
+    const slower = travel < 1 / MOST_TRAVEL_JUMP && work < 1 / MOST_WORK_JUMP && marks[i + 2] < (ffc.ms ?? upMs);
     return faster || slower ? [marks[i]] : [];
   });
 }

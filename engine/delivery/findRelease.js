@@ -6,7 +6,7 @@ import { ELBOWS, WRISTS } from "../pose/landmarks.js";
 import { armAngle, between, frameGapMs, isOutside } from "./body.js";
 
 // The hand trails the wrist and lets go a little past its own top: this long after the wrist's, within these turns.
-const [LAG_MS, LEAST_LAG_TURN, MOST_LAG_TURN] = [17, 10, 24];
+const [LAG_MS, LEAST_LAG_TURN, MOST_LAG_TURN] = [17, 13, 23];
 const EARLIEST_TOP = 135;
 const TOP_ARC = 42;
 // The most that the arm turns in one swing's time at its fastest, and how far one reading of it may be out.

@@ -8,8 +8,8 @@ import { aheadOfHips, between, frameGapMs, isOutside, nearestPose, SIDES } from 
 
 // A real foot rolls and slides while it is planted, so a gap `along` the ground counts for less than one above it.
 // Landmarks wander on a still foot, so the time is read where the gap passes FAR and `near`, and carried on.
-const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 0.2 };
-const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 0.35 };
+const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 0.2, lean: 0.2, sharpestMs: 3.5 };
+const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 0.35, lean: 0, sharpestMs: 10 };
 // How much of the stay beside one of its ends, in swings' time, gives the foot's resting place there.
 const BESIDE = 0.5;
 const PARTS = { heel: HEELS, toe: TOES, ankle: ANKLES };
@@ -75,7 +75,7 @@ function feetAlong(outward, place, { parts, along }, leg) {
 }
 
 /** `feet` lead away in time from the planted stretch. Returns the instant that ends the stay, or why it was not seen. */
-function edgeOfStay(feet, { near, carry }, slipMs) {
+function edgeOfStay(feet, { near, carry, lean, sharpestMs }, slipMs) {
   let [last, end] = [0, 0];
   for (; end < feet.length - 1; end++) {
     if (feet[end].gap <= near) last = end;
@@ -100,9 +100,10 @@ function edgeOfStay(feet, { near, carry }, slipMs) {
     return from.ms + (to.ms - from.ms) * clamp((level - from.gap) / (to.gap - from.gap), 0, 1);
   };
   const [nearMs, farMs] = [crossing(near), crossing(Math.min(FAR, furthest))];
-  const ms = nearMs + clamp(carry * (nearMs - farMs), -MOST_CARRY_MS, MOST_CARRY_MS);
+  // A foot lands fast and stops between two pictures, but a straight line through them has it arrive at the second.
+  const ms = nearMs - lean * stepMs + clamp(carry * (nearMs - farMs), -MOST_CARRY_MS, MOST_CARRY_MS);
   // The slower the foot, the less sharp the instant.
-  return { ms, errorMs: Math.hypot(6 + 6 * (1 - confidence), 0.14 * (nearMs - farMs), stepMs / 3) };
+  return { ms, errorMs: Math.hypot(sharpestMs + 8 * (1 - confidence), 0.1 * (nearMs - farMs), stepMs / 3) };
 }
 
 /**

@@ -10,6 +10,7 @@ import { firstUnsupported, unseenAt } from "./rows.js";
 const MOST_ERROR = { frontKnee: 8, backKnee: 8, frontLegPlant: 6, trunk: 6, arm: 9, frontFoot: 12 };
 // The slope that uneven ground and a stride off line give a level camera.
 const USUAL_TILT = 3;
+const MOST_STRIKE_ERROR = 9;
 const MOST_FLAT_SLOPE = 18;
 const PAST_STRAIGHT = -3;
 const [HEEL_STRIKE, FOREFOOT_STRIKE] = [8, -2];
@@ -85,6 +86,8 @@ export function measureAngles(poses, { swing, leg, instants, plants }, camera) {
   }
 
   function strike(result) {
+    // The foot slaps flat within a frame of ordinary video, which then cannot show how it landed.
+    if (result.error > MOST_STRIKE_ERROR) return { reasonCode: "too_few_frames" };
     // A flat shoe's heel and toe landmarks are rarely level, so flat is how this foot lies once it is planted.
     const planted = between(poses, swing.upMs + swing.spanMs / 4, swing.top.ms + swing.spanMs / 8);
     const flat = median(planted.flatMap((pose) => inPose("frontFoot", pose).value ?? []));

@@ -16,7 +16,8 @@ const SMALLEST_TILE = 300;
 const [CLEAR_HEAT, LEAST_CLEAR_SIGHTINGS] = [0.65, 5];
 const MOST_SUSPECTS = 5;
 const [CHECK_BEFORE_MS, CHECK_AFTER_MS] = [400, 650];
-const SAME_DELIVERY_MS = 1500;
+// The front arm is up before a delivery and again after it, within this many swings of it.
+const SAME_DELIVERY_SWINGS = 5;
 
 const liftOf = ({ points }) => Math.min(1.1, Math.max(wristLift(points, 0), wristLift(points, 1)));
 const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points) ** 3;
@@ -44,7 +45,9 @@ async function examine(viewer, frames, path, suspect) {
   const looks = await Promise.all(checked.map((frame) => viewer.look(frame, withHeadroom(crops[frame], 1.1), "heavy")));
   const sightings = [...path, ...looks.filter((look) => fits(look, crops[look.frame]))];
   const swing = swingsIn(sightings).find(({ top }) => top.ms >= from && top.ms <= to) ?? hinted;
-  const [first, last] = swing ? [swing.top.ms - SAME_DELIVERY_MS, swing.top.ms + SAME_DELIVERY_MS] : [from, to];
+  const [first, last] = swing
+    ? [-1, 1].map((way) => swing.top.ms + way * SAME_DELIVERY_SWINGS * swing.spanMs)
+    : [from, to];
   const covers = ({ frame, crop }) =>
     crop === suspect.crop ||
     (timesMs[frame] >= first && timesMs[frame] <= last && crops[frame] && cropGap(crop, crops[frame]) < 0.3);
@@ -82,7 +85,8 @@ export async function findBowler(viewer, frames) {
     if (best) {
       const second = deliveries.some(
         ({ swing }) =>
-          Math.abs(swing.top.ms - best.swing.top.ms) > SAME_DELIVERY_MS && swing.score > 0.6 * best.swing.score,
+          Math.abs(swing.top.ms - best.swing.top.ms) > SAME_DELIVERY_SWINGS * best.swing.spanMs &&
+          swing.score > 0.6 * best.swing.score,
       );
       return { ...best, secondDelivery: second };
     }

@@ -6,7 +6,7 @@ const OUTAGE_CODE =
 // node-postgres gives these no code.
 const OUTAGE_MESSAGE = /Connection terminated|timeout exceeded when trying to connect|not queryable/;
 const NUL_IN_TEXT = ["22021", "22P05"];
-const CODE_BY_STATUS = { 404: "not_found", 413: "too_large", 414: "too_large", 415: "unsupported_type" };
+const CODE_BY_STATUS = { 404: "not_found", 413: "too_large", 414: "too_large" };
 
 function fromValidation({ validation: [{ instancePath, message }], validationContext }) {
   if (validationContext === "params") return notFound("address");
@@ -18,6 +18,9 @@ function asApiError(error) {
   if (error.validation) return fromValidation(error);
   if (NUL_IN_TEXT.includes(error.code))
     return new ApiError(400, "invalid_request", "Text cannot hold a NUL character.");
+  if (error.statusCode === 415) {
+    return new ApiError(415, "unsupported_type", "Send application/json, or application/octet-stream for a clip.");
+  }
   if (error.statusCode >= 400 && error.statusCode < 500) {
     return new ApiError(error.statusCode, CODE_BY_STATUS[error.statusCode] ?? "invalid_request", error.message);
   }

@@ -1,5 +1,9 @@
+import { buffer } from "node:stream/consumers";
 import { paginateListObjectsV2, S3 } from "@aws-sdk/client-s3";
 import { notFound } from "../http/errors.js";
+
+// A busy store answers "try again", which the SDK can do with a buffer and not with a stream.
+const BUFFERED_BYTES = 4 * 2 ** 20;
 
 function missing(error) {
   throw ["NoSuchKey", "NotFound"].includes(error.name) ? notFound("file") : error;
@@ -11,6 +15,7 @@ export async function openBucketStore({ S3_BUCKET: Bucket, ...settings }) {
     region: settings.S3_REGION,
     credentials: { accessKeyId: settings.S3_ACCESS_KEY_ID, secretAccessKey: settings.S3_SECRET_ACCESS_KEY },
     forcePathStyle: true,
+    maxAttempts: 6,
     // Checksum trailers are an AWS extension that other stores may refuse.
     requestChecksumCalculation: "WHEN_REQUIRED",
     responseChecksumValidation: "WHEN_REQUIRED",
@@ -32,6 +37,7 @@ export async function openBucketStore({ S3_BUCKET: Bucket, ...settings }) {
 
   const store = {
     async write(Key, Body, ContentLength) {
+      if (ContentLength <= BUFFERED_BYTES) return s3.putObject({ Bucket, Key, Body: await buffer(Body) });
       // The SDK does not watch the body for errors, and would wait for the rest of it.
       const broken = new AbortController();
       Body.once("error", (error) => broken.abort(error));

@@ -48,13 +48,10 @@ test("cancelling or deleting an analysis stops its engine", async () => {
 
 test("an analysis whose job runs out of retries fails and is refunded", async (t) => {
   t.mock.method(server.services.storage, "read", () => Promise.reject(new Error("The store stays away")));
+  const { jobs } = server.services;
+  const send = jobs.send;
+  t.mock.method(jobs, "send", (trx, name, data, options) => send(trx, name, data, { ...options, retryLimit: 1 }));
   const { user, id } = await submit("outage");
-  await server.services.db
-    .withSchema("pgboss")
-    .updateTable("job")
-    .set({ retryLimit: 1 })
-    .where("name", "=", "analyse")
-    .execute();
   await expectFailedAndRefunded(user, id, "server_fault");
 });
 

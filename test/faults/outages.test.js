@@ -107,7 +107,12 @@ describe("outages", { concurrency: true }, () => {
     const ballast = `${dataDir}/ballast`;
     function fillLeaving(bytes) {
       const { bavail, bsize } = statfsSync(dataDir);
-      writeFileSync(ballast, Buffer.alloc(bavail * bsize - bytes), { flag: "a" });
+      try {
+        writeFileSync(ballast, Buffer.alloc(bavail * bsize - bytes), { flag: "a" });
+      } catch (error) {
+        // The server took some of the last bytes first.
+        if (error.code !== "ENOSPC") throw error;
+      }
     }
     const server = await deployment.startServer();
     const full = { status: 507, code: "storage_full", bringBack: () => rmSync(ballast) };

@@ -7,6 +7,7 @@ import { signIn } from "../../server/accounts/signIns.js";
 import { makeAcademy } from "../support/academy.js";
 import { apiUser, expectError, expectStatus } from "../support/apiClient.js";
 import { storedFiles, untilNoFiles } from "../support/storedFiles.js";
+import { everyRow } from "../support/testDatabase.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitFor } from "../support/waitFor.js";
 import { ROUTE_CASES } from "./routeCases.js";
@@ -22,17 +23,7 @@ const useChat = (user, freeChatUsed) =>
 const allowancesOf = async (user) =>
   user.me().then(({ freePoseAvailable, freeChatUsed }) => [freePoseAvailable, freeChatUsed]);
 
-/** Every row of every table, the job queue's too, as "schema.table (values)". */
-async function everyRow() {
-  const tables = await query(sql`select schemaname, tablename from pg_tables
-    where schemaname not in ('pg_catalog', 'information_schema')`);
-  const rows = [];
-  for (const { schemaname, tablename } of tables) {
-    const found = await query(sql`select t::text as row from ${sql.id(schemaname, tablename)} t`);
-    rows.push(...found.map(({ row }) => `${schemaname}.${tablename} ${row}`));
-  }
-  return rows;
-}
+const allRows = () => everyRow(server.services.db, ["public", "pgboss"]);
 
 /** Calls every route as this user, so that whatever any of them stores is there to be deleted. */
 async function useEverything(user) {
@@ -49,14 +40,14 @@ async function useEverything(user) {
 }
 
 test("after a deletion, nothing of the user but keyed hashes is in any table or in storage", async () => {
-  const before = new Set(await everyRow());
+  const before = new Set(await allRows());
   const user = await server.signIn();
   await useEverything(user);
   const coach = await server.signIn();
   await makeAcademy(coach, [user]);
   await coach.post(`/workspaces/${(await makeAcademy(coach)).id}/invites`, { email: user.email });
   const telltales = [user.id, user.email, "A Name To Forget", "a receipt to forget"];
-  const mentions = async () => (await everyRow()).filter((row) => telltales.some((text) => row.includes(text)));
+  const mentions = async () => (await allRows()).filter((row) => telltales.some((text) => row.includes(text)));
   assert.ok((await mentions()).length > 20);
   assert.ok((await storedFiles(server)).length > 20);
 
@@ -66,10 +57,10 @@ test("after a deletion, nothing of the user but keyed hashes is in any table or 
 
   // With the people they met gone too, any new row at all would be a leftover, whether or not it names the user.
   for (const { email } of await query(sql`select email from users`)) await deleteAccount(await server.signIn(email));
-  const left = (await everyRow()).filter((row) => row.startsWith("public.") && !before.has(row));
+  const left = (await allRows()).filter((row) => row.startsWith("public.") && !before.has(row));
   assert.ok(left.length > 0);
   assert.deepEqual(
-    left.filter((row) => !/^public\.spent_marks \([\w-]{43}\)$/.test(row)),
+    left.filter((row) => !/^public\.spent_marks \{"\w+":"[\w-]{43}"\}$/.test(row)),
     [],
   );
 });

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { standInClip } from "../support/standInEngine.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitFor } from "../support/waitFor.js";

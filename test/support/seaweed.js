@@ -37,8 +37,10 @@ export async function startSeaweed() {
 
   async function probe() {
     await s3.headBucket({ Bucket }).catch(() => s3.createBucket({ Bucket }));
-    await s3.putObject({ Bucket, Key: "probe", Body: "probe" });
-    return s3.deleteObject({ Bucket, Key: "probe" });
+    // Many at once, since it fails a burst while it is still making a new bucket's volumes.
+    const keys = Array.from({ length: 40 }, (_, index) => `probe-${index}`);
+    await Promise.all(keys.map((Key) => s3.putObject({ Bucket, Key, Body: "probe" })));
+    return Promise.all(keys.map((Key) => s3.deleteObject({ Bucket, Key })));
   }
 
   const seaweed = {

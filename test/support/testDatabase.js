@@ -22,11 +22,12 @@ export async function createTestDatabase() {
   return { url: url.href, drop: () => queryOnce(TEST_DATABASE_URL, `drop database ${name} with (force)`) };
 }
 
-/** Every row of every table of ours, each as its table's name and its JSON. */
-export async function everyRow(db) {
-  const { rows: tables } = await sql`select tablename from pg_tables where schemaname = 'public'`.execute(db);
+/** Every row of every table in these schemas, each as "schema.table" and its JSON. The job queue's is "pgboss". */
+export async function everyRow(db, schemas = ["public"]) {
+  const tables = await db.selectFrom("pg_tables").selectAll().where("schemaname", "in", schemas).execute();
   const selects = tables.map(
-    ({ tablename }) => sql`select ${sql.lit(tablename)} || to_json(t)::text as row from ${sql.table(tablename)} t`,
+    ({ schemaname, tablename }) =>
+      sql`select ${sql.lit(`${schemaname}.${tablename} `)} || to_json(t)::text as row from ${sql.id(schemaname, tablename)} t`,
   );
   return (await sql.join(selects, sql` union all `).execute(db)).rows.map(({ row }) => row);
 }

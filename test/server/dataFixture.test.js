@@ -1,0 +1,58 @@
+import assert from "node:assert/strict";
+import { execFileSync } from "node:child_process";
+import { readdirSync, readFileSync } from "node:fs";
+import path from "node:path";
+import { test } from "node:test";
+import { brotliDecompressSync } from "node:zlib";
+import { sql } from "kysely";
+import { VERSION } from "../../server/version.js";
+import { apiUser, expectStatus } from "../support/apiClient.js";
+import { deploymentFor } from "../support/deployment.js";
+import { mediaHashes } from "../support/mediaHashes.js";
+import { standInClip } from "../support/standInEngine.js";
+import { startTestServer } from "../support/testServer.js";
+
+const FIXTURES = path.join(import.meta.dirname, "../fixtures");
+const archives = readdirSync(FIXTURES).filter((name) => /^data-.+\.tar\.br$/.test(name));
+
+/** `actual` without the fields that `saved` lacks, since a later release may add to an answer. */
+function narrowed(actual, saved) {
+  if (Array.isArray(actual)) return actual.map((item, index) => narrowed(item, saved?.[index]));
+  if ([actual, saved].some((value) => typeof value !== "object" || value === null)) return actual;
+  return Object.fromEntries(Object.keys(saved).map((key) => [key, narrowed(actual[key], saved[key])]));
+}
+
+test("this release has a data folder among the fixtures", () => {
+  assert.ok(archives.includes(`data-${VERSION}.tar.br`), "run node test/server/makeDataFixture.js");
+});
+
+for (const archive of archives) {
+  test(`${archive} opens whole, and can be worked on`, async (t) => {
+    const deployment = await deploymentFor(t);
+    const input = brotliDecompressSync(readFileSync(path.join(FIXTURES, archive)));
+    execFileSync("tar", ["-xf", "-"], { cwd: deployment.folder, input });
+    const saved = JSON.parse(readFileSync(deployment.inFolder("saved.json")));
+    await deployment.startServer();
+    const holderOf = (token) => apiUser(deployment, { token, user: {} });
+
+    for (const { token, path: address, body } of saved.answers) {
+      assert.deepEqual(narrowed(expectStatus(200, await holderOf(token).get(address)), body), body);
+    }
+    const bowler = holderOf(saved.token);
+    assert.deepEqual(await mediaHashes(await bowler.analysis(saved.doneId)), saved.hashes);
+    expectStatus(200, await bowler.get(`/analyses/${saved.doneId}/report.pdf`));
+
+    const { clips, paidBy } = expectStatus(200, await bowler.post(`/analyses/${saved.cancelledId}/retry`));
+    expectStatus(200, await bowler.sendChunk(clips[0].id, standInClip({ size: clips[0].sizeBytes })));
+    assert.deepEqual([paidBy, (await bowler.settled(saved.cancelledId)).status], ["free", "done"]);
+  });
+}
+
+test("a database that a newer release has used is refused", async (t) => {
+  const server = await startTestServer();
+  t.after(() => server.close());
+  await sql`insert into kysely_migration values ('9999-future', '2999-01-01T00:00:00.000Z')`.execute(
+    server.services.db,
+  );
+  await assert.rejects(server.restart(), { name: "SetupError", message: /A newer release/ });
+});

@@ -5,10 +5,11 @@ import { TIERS } from "../../rules/payment.js";
 import { ApiError, refused } from "../http/errors.js";
 import { id, idParams } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
+import { userDay } from "../http/userDay.js";
 import { lockOwnAnalysis, visibleAnalyses } from "./access.js";
 import { createAnalysis, deleteAnalysis, failAnalysis, retryAnalysis } from "./lifecycle.js";
 import { mediaLinks } from "./mediaLinks.js";
-import { showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
+import { SCORED_CATEGORIES, showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
 
 const CREATE = {
   summary: "Make an analysis and reserve what pays for it",
@@ -60,7 +61,7 @@ export async function analysisRoutes(app, services) {
   app.post("/analyses", { schema: CREATE }, async (request, reply) => {
     requireClipRules(request.body.clips);
     await limitRuns(request);
-    const order = { ...request.body, idempotencyKey: request.headers["idempotency-key"] };
+    const order = { ...request.body, today: userDay(request), idempotencyKey: request.headers["idempotency-key"] };
     const analysisId = await db.transaction().execute((trx) => createAnalysis(trx, request.userId, order));
     return reply.code(201).send(await showAnalysis(services, request, analysisId));
   });
@@ -68,7 +69,7 @@ export async function analysisRoutes(app, services) {
   app.get("/analyses", { schema: LIST }, async (request) => {
     const { workspaceId, subjectUserId, before, limit } = request.query;
     const rows = await visibleAnalyses(db, request.userId)
-      .select([...SUMMARY_COLUMNS, "serial"])
+      .select([...SUMMARY_COLUMNS, SCORED_CATEGORIES, "serial"])
       .$if(workspaceId !== undefined, (query) => query.where("workspaceId", "=", workspaceId))
       .$if(subjectUserId !== undefined, (query) => query.where("subjectUserId", "=", subjectUserId))
       .$if(before !== undefined, (query) => query.where("serial", "<", before))
@@ -90,7 +91,8 @@ export async function analysisRoutes(app, services) {
 
   app.post("/analyses/:id/retry", one("Pay for a failed analysis again and rerun it"), async (request) => {
     await limitRuns(request);
-    return changeUnlessDone(request, (trx, analysis) => retryAnalysis(trx, services, analysis, request.userId));
+    const asker = { userId: request.userId, today: userDay(request) };
+    return changeUnlessDone(request, (trx, analysis) => retryAnalysis(trx, services, analysis, asker));
   });
 
   app.delete("/analyses/:id", one("Delete an analysis and its files"), async (request, reply) => {

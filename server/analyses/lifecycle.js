@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { lockUser } from "../accounts/users.js";
 import { NOW, secondsFromNow } from "../database/sql.js";
 import { release, reserve } from "../ledger/ledger.js";
+import { unwrittenReport } from "../reports/reportOn.js";
 import { placeAnalysis } from "./access.js";
 import { tidyFiles, tidyFilesLater } from "./files.js";
 
@@ -27,7 +28,7 @@ export const clipsOf = (db, analysisId) =>
   db.selectFrom("clips").selectAll().where("analysisId", "=", analysisId).orderBy("position").execute();
 
 /** Makes and pays for an analysis, or finds the one that this user made with this key. Returns its id. */
-export async function createAnalysis(trx, userId, { tier, clips, idempotencyKey = null, ...place }) {
+export async function createAnalysis(trx, userId, { tier, clips, today, idempotencyKey = null, ...place }) {
   const user = await lockUser(trx, userId);
   const earlier = await trx
     .selectFrom("analyses")
@@ -47,6 +48,7 @@ export async function createAnalysis(trx, userId, { tier, clips, idempotencyKey 
       status: "uploading",
       submitterId: userId,
       reportLang: user.reportLang,
+      report: unwrittenReport(tier, today),
       ...(await placeAnalysis(trx, user, place)),
       ...(await reserve(trx, { userId, tier, analysisId: id })),
     })
@@ -90,7 +92,7 @@ export async function failAnalysis(trx, services, analysis, { code, params = {},
 }
 
 /** Starts a failed analysis again with the clips that it has. Whoever retries pays. */
-export async function retryAnalysis(trx, services, analysis, userId) {
+export async function retryAnalysis(trx, services, analysis, { userId, today }) {
   if (analysis.status !== "failed") return;
   const { id, tier, submitterId, idempotencyKey } = analysis;
   await changeAnalysis(trx, id, {
@@ -98,6 +100,7 @@ export async function retryAnalysis(trx, services, analysis, userId) {
     submitterId: userId,
     idempotencyKey: userId === submitterId ? idempotencyKey : null,
     status: "uploading",
+    report: unwrittenReport(tier, today),
     failCode: null,
     failParams: null,
     failClipIndex: null,

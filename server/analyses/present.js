@@ -1,4 +1,6 @@
+import { sql } from "kysely";
 import { wording } from "../../rules/wording.js";
+import { userDay } from "../http/userDay.js";
 import { withAdaptedPlan } from "../reports/adaptedReport.js";
 import { canChange, findAnalysis } from "./access.js";
 import { mapUrls } from "./files.js";
@@ -23,6 +25,8 @@ export const SUMMARY_COLUMNS = [...PLAIN_FIELDS, "submitterId", "failParams", "t
   (column) => `analyses.${column}`,
 );
 
+export const SCORED_CATEGORIES = sql`json_array_length(analyses.report -> 'scorecard')`.as("scoredCategories");
+
 const hasReport = ({ status, tier }) => status === "done" && tier === "full";
 
 const reasonFor = (code, params, lang) => (code ? wording(lang).reason(code, params ?? {}) : null);
@@ -35,7 +39,10 @@ export function summaryOf(row, userId, links) {
     canChange: canChange(row, userId),
     failReason: reasonFor(row.failCode, row.failParams, row.reportLang),
     thumbnailUrl: row.thumbnailKey ? links.toFile(row.thumbnailKey) : null,
-    ...(hasReport(row) && { actionScore: row.actionScore }),
+    ...(hasReport(row) && {
+      actionScore: row.actionScore,
+      scoredCategories: row.scoredCategories ?? row.report.scorecard.length,
+    }),
   };
 }
 
@@ -71,6 +78,6 @@ export function detailOf(row, clips, userId, links) {
 /** The analysis as the request's user sees it now. */
 export async function showAnalysis(services, request, id) {
   const found = await findAnalysis(services.db, request.userId, id);
-  const row = await withAdaptedPlan(services.db, request.userId, found);
+  const row = await withAdaptedPlan(services.db, request.userId, found, userDay(request));
   return detailOf(row, await clipsOf(services.db, id), request.userId, mediaLinks(services, request));
 }

@@ -4,7 +4,7 @@ import { listSessions } from "../training/sessionStore.js";
 const latestOwn = (db, userId, tiers) =>
   db
     .selectFrom("analyses")
-    .select(["result", "report", "subjectUserId"])
+    .select(["status", "result", "report", "subjectUserId"])
     .where("subjectUserId", "=", userId)
     .where("status", "=", "done")
     .where("tier", "in", tiers)
@@ -20,12 +20,13 @@ export async function bowlerFacts(db, user, analysisId, today) {
   const analysis = await (analysisId
     ? findAnalysis(db, user.id, analysisId)
     : latestOwn(db, user.id, ["pose", "full"]));
-  const planned = analysisId || analysis?.report ? analysis : await latestOwn(db, user.id, ["full"]);
+  const report = analysis?.status === "done" ? analysis.report : null;
+  const planned = analysisId || report ? report : (await latestOwn(db, user.id, ["full"]))?.report;
   const isOwn = !analysis || analysis.subjectUserId === user.id;
   return {
     measurements: analysis?.result?.measurements ?? null,
-    isFull: Boolean(analysis?.report),
-    planned: planned?.report ?? null,
+    isFull: Boolean(report),
+    planned: planned ?? null,
     planAdapts: isOwn && user.entitlement.proActive,
     log: isOwn ? await listSessions(db, user.id) : null,
     today,

@@ -1,7 +1,6 @@
 import { sql } from "kysely";
 import { z } from "zod";
 import { coachReply } from "../../coach/chat/reply.js";
-import { localDay } from "../../rules/calendarDays.js";
 import { chatMessagesLeft, LONGEST_QUESTION } from "../../rules/chat.js";
 import { FREE_CHAT_MESSAGES } from "../../rules/payment.js";
 import { loadUser, lockUser } from "../accounts/users.js";
@@ -9,6 +8,7 @@ import { findAnalysis } from "../analyses/access.js";
 import { ApiError } from "../http/errors.js";
 import { id } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
+import { userDay } from "../http/userDay.js";
 import { bowlerFacts } from "./bowlerFacts.js";
 import { modelAsker } from "./modelServer.js";
 import { findThread, latestMessages, replyTo, storeExchange } from "./threads.js";
@@ -36,7 +36,7 @@ const ASK = {
       .date()
       .startsWith("2", "This is not today's date")
       .optional()
-      .describe("The user's local date; the server's if left out"),
+      .describe("The user's local date; by the Time-Zone header if left out"),
   }),
 };
 
@@ -78,7 +78,7 @@ export async function chatRoutes(app, services) {
   });
 
   app.post("/chat", { schema: ASK }, async ({ userId, body, headers }) => {
-    const { text: question, today = localDay(new Date()) } = body;
+    const { text: question, today = userDay({ headers }) } = body;
     const requestKey = headers["idempotency-key"];
     const user = await loadUser(db, userId);
     const thread = await findThread(db, userId, body);

@@ -1,6 +1,5 @@
 import { buffer } from "node:stream/consumers";
 import { z } from "zod";
-import { localDay } from "../../rules/calendarDays.js";
 import { compareMeasurements, compareRefusal } from "../../rules/compare.js";
 import { inLanguage, wording } from "../../rules/wording.js";
 import { loadUser } from "../accounts/users.js";
@@ -10,6 +9,7 @@ import { showAnalysis } from "../analyses/present.js";
 import { ApiError } from "../http/errors.js";
 import { id, idParams } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
+import { userDay } from "../http/userDay.js";
 import { reserve } from "../ledger/ledger.js";
 import { withAdaptedPlan } from "./adaptedReport.js";
 import { reportOn } from "./reportOn.js";
@@ -29,14 +29,14 @@ const COMPARE_ERRORS = {
   different_bowlers: () => new ApiError(400, "different_bowlers", "Only analyses of the same bowler can be compared."),
 };
 
-async function upgrade(trx, userId, analysisId) {
+async function upgrade(trx, userId, analysisId, today) {
   const analysis = await lockOwnAnalysis(trx, userId, analysisId);
   if (analysis.status !== "done") throw notDone();
   if (analysis.tier === "full") return;
 
   // The report is created now, so it takes today's report language.
   const { reportLang } = await loadUser(trx, userId);
-  const report = reportOn({ id: analysisId, reportLang }, analysis.result.measurements);
+  const report = reportOn({ id: analysisId, reportLang }, analysis.result.measurements, today);
   if (!report) throw new ApiError(409, "nothing_to_score", wording("en").reason("nothing_to_score"));
   await changeAnalysis(trx, analysisId, {
     ...(await reserve(trx, { userId, tier: "full", analysisId })),
@@ -51,19 +51,20 @@ export async function reportRoutes(app, services) {
   const { db, storage } = services;
 
   app.post("/analyses/:id/upgrade", { schema: UPGRADE }, async (request) => {
-    await db.transaction().execute((trx) => upgrade(trx, request.userId, request.params.id));
+    await db.transaction().execute((trx) => upgrade(trx, request.userId, request.params.id, userDay(request)));
     return showAnalysis(services, request, request.params.id);
   });
 
-  app.get("/analyses/:id/report.pdf", { schema: PDF }, async ({ userId, params }, reply) => {
-    const analysis = await withAdaptedPlan(db, userId, await findAnalysis(db, userId, params.id));
+  app.get("/analyses/:id/report.pdf", { schema: PDF }, async (request, reply) => {
+    const { userId, params } = request;
+    const analysis = await withAdaptedPlan(db, userId, await findAnalysis(db, userId, params.id), userDay(request));
     if (analysis.status !== "done") throw notDone();
     if (analysis.tier !== "full") throw new ApiError(403, "needs_full_analysis", "Only a full analysis has a PDF.");
     await limitRate(services, { name: "pdf", key: userId, max: 30, perSeconds: 60 });
 
     // pdfkit is slow to load, so the server starts without it.
     const { reportPdf } = await import("../../coach/pdf/reportPdf.js");
-    const date = localDay(analysis.createdAt);
+    const date = userDay(request, analysis.createdAt);
     const pdf = await reportPdf({
       analysis: { ...analysis.result, ...analysis.report },
       bowlerName: analysis.subjectName,

@@ -73,6 +73,7 @@ export async function api(path, options = {}) {
       body: bytes ? asBody(bytes) : body && JSON.stringify(body),
       headers: {
         ...authHeaders(),
+        "Time-Zone": Intl.DateTimeFormat().resolvedOptions().timeZone,
         ...(body && { "Content-Type": "application/json" }),
         ...(bytes && { "Content-Type": "application/octet-stream" }),
         ...headers,

@@ -41,6 +41,13 @@ test("a locked report opens the Store without a credit, and unlocks with one", a
   assert.equal((await bowler.me()).credits, 0);
 });
 
+test("History says how many categories a score rests on", async () => {
+  const { page, analysis } = await openCollapsing({ tier: "full", credits: 1 });
+  await press(page, "Back");
+  await openTab(page, "History");
+  await seeText(page, `Out of 100, from ${analysis.scorecard.length} categories`);
+});
+
 test("one tap shares the PDF", async () => {
   const { page } = await openCollapsing({ tier: "full", credits: 1 });
   const [download] = await Promise.all([page.waitForEvent("download"), press(page, "Share PDF")]);

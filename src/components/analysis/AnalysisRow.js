@@ -49,6 +49,9 @@ export default function AnalysisRow({ analysis, onPress, right }) {
           {Number.isFinite(analysis.actionScore) && (
             <Pill tone="pro" label={t("analysis.score", { score: analysis.actionScore })} />
           )}
+          {analysis.scoredCategories > 0 && (
+            <AppText variant="caption">{t("coach.report.outOf", { count: analysis.scoredCategories })}</AppText>
+          )}
         </View>
         {!right && <Icon name="chevron-forward" size={18} tone="hint" />}
       </Touchable>

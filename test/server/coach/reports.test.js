@@ -138,3 +138,49 @@ test("compare refuses two bowlers, one analysis twice, and one that failed", asy
   assert.deepEqual(await compareWith(own), [400, "same_analysis"]);
   assert.deepEqual(await compareWith(await owner.analyse(sideClip({ fail: "no_bowler" }))), [409, "not_done"]);
 });
+
+// These two zones are 25 hours apart, so at any instant one of them has another date than the server's.
+for (const [zone, hours] of [
+  ["Pacific/Kiritimati", 14],
+  ["Pacific/Pago_Pago", -11],
+]) {
+  test(`a plan starts, and a PDF is dated, on the user's own day in ${zone}`, async () => {
+    const dayAt = (instant) => new Date(new Date(instant).getTime() + hours * 3_600_000).toISOString().slice(0, 10);
+    const bowler = await bowlerWith(3);
+    const { post } = bowler;
+    const headers = { "time-zone": zone };
+    const firstDay = dayAt(Date.now());
+    const pose = await bowler.analyse();
+    const upgraded = (await post(`/analyses/${pose.id}/upgrade`, undefined, headers)).body;
+
+    const bytes = standInClip();
+    const order = { tier: "full", clips: [{ view: "side", sizeBytes: bytes.length }] };
+    const finish = ({ id, clips }) => bowler.sendChunk(clips[0].id, bytes).then(() => bowler.settled(id));
+    const submitted = await finish((await post("/analyses", order, headers)).body);
+    const { id } = (await post("/analyses", order)).body;
+    await post(`/analyses/${id}/cancel`);
+    const retried = await finish((await post(`/analyses/${id}/retry`, undefined, headers)).body);
+
+    for (const { plan } of [upgraded, submitted, retried]) {
+      assert.ok([firstDay, dayAt(Date.now())].includes(plan.startDate), plan.startDate);
+    }
+    const pdf = await bowler.get(`/analyses/${id}/report.pdf`, undefined, headers);
+    assert.match(pdf.headers.get("content-disposition"), new RegExp(`${dayAt(retried.createdAt)}\\.pdf`));
+  });
+}
+
+test("a Pro user's unfinished full analysis has no plan, in its answer or in chat, whatever the zone", async () => {
+  const bowler = await bowlerWith(0);
+  await bowler.post("/purchases", { store: "local", productId: "pro_monthly", receipt: bowler.id });
+  const order = { tier: "full", clips: [{ view: "side", sizeBytes: 10 }] };
+  const { status, body } = await bowler.post("/analyses", order, { "time-zone": "Nowhere/Known" });
+  assert.deepEqual([status, body.paidBy, body.plan], [201, "pro", undefined]);
+  assert.equal((await bowler.post("/chat", { analysisId: body.id, text: "what do I do today" })).status, 200);
+});
+
+test("a listed score says how many categories it rests on", async () => {
+  const bowler = await bowlerWith(1);
+  await bowler.analyse({ tier: "full", ...sideClip({ values: { ...UNSCORED, front_knee_release: 170 } }) });
+  const [{ scoredCategories }] = (await bowler.get("/analyses")).body.analyses;
+  assert.equal(scoredCategories, 1);
+});

@@ -15,6 +15,7 @@ import WorkloadNotices from "../components/training/WorkloadNotices";
 import { askToConfirm } from "../state/prompts";
 import { beginSession, changeTimer, clearTimer, useTimer } from "../state/sessionTimer";
 import { useSessions } from "../state/trainingLog";
+import { formatClockTime } from "../utils/dates";
 import { useToday } from "../utils/useClock";
 
 function BeforeStart({ plan, navigation }) {
@@ -74,7 +75,7 @@ function UnderWay({ timer, plan, navigation }) {
   return (
     <Screen
       title={t(`training.types.${timer.type}`)}
-      subtitle={`${dayText(dayOf(timer), today)}, ${clockTimeOf(timer)}`}
+      subtitle={`${dayText(dayOf(timer), today)}, ${formatClockTime(clockTimeOf(timer))}`}
       right={<IconButton icon="trash-outline" tone="error" label={t("training.timer.discard")} onPress={discard} />}
       className="gap-3 pb-1"
       footer={<Button icon="checkmark" tone="good" label={t("training.timer.finish")} onPress={finish} />}

@@ -10,3 +10,6 @@ export function formatDate(date, pattern = "d MMM yyyy") {
     locale: i18n.language === "hi" ? hi : enIN,
   });
 }
+
+/** A clock's "17:30" as the app shows every time: "5:30 PM". Its day is one on which no clocks change. */
+export const formatClockTime = (time) => formatDate(`2001-01-10T${time}`, "h:mm a");

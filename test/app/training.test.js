@@ -130,7 +130,7 @@ test("the date and time come from the platform's pickers", async () => {
   jest.replaceProperty(Platform, "OS", "android");
   const dialog = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
   await render(picker);
-  await press("Start time: 17:30");
+  await press("Start time: 5:30 PM");
   expect(dialog.mock.calls[0][0]).toMatchObject({ mode: "time", value: new Date(2025, 0, 6, 17, 30) });
   dialog.mock.calls[0][0].onValueChange({}, picked);
   expect(onChange.mock.calls).toEqual([[{ day: "2025-01-04" }], [{ time: "06:05" }]]);

@@ -3,7 +3,7 @@ import { text } from "node:stream/consumers";
 import { test } from "node:test";
 import { sessionOn } from "../support/trainingSessions.js";
 import { waitFor } from "../support/waitFor.js";
-import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
+import { openTab, press, seeText, SMALL_PHONE, webAppForTests } from "./support/webApp.js";
 
 const app = webAppForTests();
 
@@ -115,7 +115,7 @@ test("a timer left running overnight asks before saving, and counts on the day i
   await field(page, "Minutes").fill("25");
   await press(page, "2, Very easy", "radio");
   await press(page, "Save");
-  await page.getByRole("button", { name: /Mobility Yesterday, 21:00 25 min/ }).waitFor();
+  await page.getByRole("button", { name: /Mobility Yesterday, 9:00 PM 25 min/ }).waitFor();
 });
 
 test("the form names what is wrong, keeps what was typed, and asks before throwing it away", async () => {
@@ -225,4 +225,16 @@ test("an unsynced session outlasts a 401, and never reaches another account on t
   await seeSynced(page);
   await seeTotal(page, "Minutes: 33.");
   assert.deepEqual(await minutesOf(await app.server.signIn(bowler.email)), [33]);
+});
+
+test("on the smallest phone, each day of the chart is 44 pt wide and on the screen", async () => {
+  const { page } = await openTraining({ sessions: [sessionOn("2025-01-07")] });
+  await page.setViewportSize(SMALL_PHONE);
+  await restart(page);
+  const days = page.getByRole("button", { name: /^\w+day \d+ January: / });
+  await days.nth(6).waitFor();
+  for (const day of await days.all()) {
+    const { x, width } = await day.boundingBox();
+    assert.ok(width >= 43.9 && x >= 0 && x + width <= SMALL_PHONE.width, `${width} pt at ${x}`);
+  }
 });

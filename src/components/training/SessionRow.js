@@ -3,6 +3,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { clockTimeOf, dayOf } from "../../../rules/calendarDays";
+import { formatClockTime } from "../../utils/dates";
 import AppText from "../AppText";
 import Icon from "../Icon";
 import IconBadge from "../IconBadge";
@@ -22,7 +23,8 @@ function SessionRow({ session, today, hideDay }) {
   const navigation = useNavigation();
   const { icon, colour } = SESSION_LOOKS[session.type];
   const sync = session.refused ? "refused" : session.syncState;
-  const when = hideDay ? clockTimeOf(session) : `${dayText(dayOf(session), today)}, ${clockTimeOf(session)}`;
+  const time = formatClockTime(clockTimeOf(session));
+  const when = hideDay ? time : `${dayText(dayOf(session), today)}, ${time}`;
   const figures = [
     durationText(session.durationSec),
     session.balls > 0 && t("training.units.balls", { count: session.balls }),

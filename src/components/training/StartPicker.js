@@ -4,7 +4,7 @@ import { parseISO } from "date-fns/parseISO";
 import { useTranslation } from "react-i18next";
 import { Platform, View } from "react-native";
 import { localDay } from "../../../rules/calendarDays";
-import { formatDate } from "../../utils/dates";
+import { formatClockTime, formatDate } from "../../utils/dates";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
 
@@ -14,7 +14,11 @@ export default function StartPicker({ day, time, onChange }) {
   const value = parseISO(`${day}T${time}`);
   const pickers = [
     { mode: "date", text: formatDate(day), onValueChange: (_, picked) => onChange({ day: localDay(picked) }) },
-    { mode: "time", text: time, onValueChange: (_, picked) => onChange({ time: lightFormat(picked, "HH:mm") }) },
+    {
+      mode: "time",
+      text: formatClockTime(time),
+      onValueChange: (_, picked) => onChange({ time: lightFormat(picked, "HH:mm") }),
+    },
   ];
   return (
     <View className="flex-row gap-3">

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { dayOf, mondayOf, shiftDay } from "../../../rules/calendarDays";
 import { sessionsByDay, weekTotals } from "../../../rules/trainingWeek";
 import { formatDate } from "../../utils/dates";
@@ -14,6 +14,10 @@ import { weekName, weekRangeText } from "./trainingWords";
 import TypeLegend from "./TypeLegend";
 import WeekChart from "./WeekChart";
 import WeekTotals from "./WeekTotals";
+
+// Seven 44 pt days and the card's border. On the smallest phones that takes some of the screen's margins.
+const LEAST_WIDTH = 7 * 44 + 2;
+const SCREEN_MARGINS = 32;
 
 function DaySessions({ day, today }) {
   const { t } = useTranslation();
@@ -52,9 +56,10 @@ export default function WeekCard({ sessions, today }) {
   );
   const chosen = days.find((day) => day.date === chosenDay);
   const hasEarlier = weeksBack === 0 || (sessions.length > 0 && dayOf(sessions.at(-1)) < monday);
+  const spare = useWindowDimensions().width - SCREEN_MARGINS - LEAST_WIDTH;
 
   return (
-    <GlassCard>
+    <GlassCard style={spare < 0 && { marginHorizontal: spare / 2 }}>
       <View className="flex-row items-center gap-2">
         <IconButton
           icon="chevron-back"

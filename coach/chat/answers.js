@@ -108,10 +108,13 @@ function aboutUnsupported({ measurements, words }) {
   return orElse(byReason, words.t("chat.allMeasured"));
 }
 
+// With no gap to mend, the bowler still gets something to do.
+const keepItUp = (t) => [t("report.noGaps"), `${t("chat.tryDrill")} ${howTo("target_bowls", t)}`].join("\n");
+
 const gaps = fromReport((report, t) =>
   orElse(
     ofKind(report, "gap").map((gap, index) => `${index + 1}. ${withDrill(gap, t)}`),
-    t("report.noGaps"),
+    keepItUp(t),
   ),
 );
 
@@ -137,7 +140,7 @@ const ANSWERS = {
   ],
   drills: fromReport((report, t) => {
     const list = ({ title, drillIds }) => [title, ...drillIds.slice(0, 3).map((id) => `• ${howTo(id, t)}`)].join("\n");
-    return orElse(ofKind(report, "gap").map(list), `${t("report.noGaps")} ${howTo("target_bowls", t)}`);
+    return orElse(ofKind(report, "gap").map(list), keepItUp(t));
   }),
   today: planDay("today", 0),
   tomorrow: planDay("tomorrow", 1),

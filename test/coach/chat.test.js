@@ -9,7 +9,7 @@ import { writeReport } from "../../coach/report.js";
 import { COACH_WORDS } from "../../coach/say.js";
 import { LANGUAGES } from "../../rules/wording.js";
 import { askQuestionSet } from "../support/coachQuestions.js";
-import { COLLAPSING, measured } from "../support/deliveries.js";
+import { BRACED, COLLAPSING, measured } from "../support/deliveries.js";
 
 const today = "2027-01-06";
 const measurements = measured(COLLAPSING);
@@ -32,6 +32,11 @@ test("every topic has a whole answer in every language, whatever the bowler has"
       }
     }
   }
+});
+
+test("a bowler with no gap who asks what to work on still gets a drill", async () => {
+  const answer = await reply("what should I work on?", { ...FULL, measurements: measured(BRACED) });
+  assert.match(answer, /no clear gap.*\nTry this\. Target bowls: Put a towel/);
 });
 
 test("no answer about a pose analysis gives away the report", () => {

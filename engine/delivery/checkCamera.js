@@ -5,7 +5,8 @@ import { median, sum } from "../maths/numbers.js";
 import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
 import { armAngle, between, legOf, SIDES, trunkLean } from "./body.js";
 
-const MOST_TILT = 9;
+// Uneven ground and a stride off line give a level camera the first of these slopes.
+const [USUAL_TILT, MOST_TILT] = [3, 9];
 // The cosine of 35 degrees from square-on.
 const LEAST_WIDTH = 0.82;
 const ARM_IN_LEGS = 0.7;
@@ -67,16 +68,26 @@ function circleWidth(poses, { swing: { side, direction, upMs, downMs, spanMs }, 
   return behind && up && inFront ? Math.min(1, Math.max(behind, inFront) / Math.min(up, ARM_IN_LEGS * leg)) : 1;
 }
 
+/** The share of their true length that lengths along the run keep in the picture: at best, and at worst. */
+function widthsOf(poses, delivery, track) {
+  const steadyGround = ![delivery.plants.front, delivery.plants.back].some((plant) => plant?.drift);
+  const [circle, growth] = [circleWidth(poses, delivery), steadyGround ? widthFromGrowth(poses, delivery, track) : 1];
+  // A zoom makes the bowler grow too, so growth counts for less than the arm does.
+  return [Math.min(circle, (circle + growth) / 2), Math.min(circle, growth)];
+}
+
 /**
- * Returns the camera's tilt in degrees, the share by which lengths along the run may be squeezed, and whether the camera
- * is too tilted or too far from square-on to measure from.
+ * Returns whether the camera is too far from square-on or too tilted to measure from, the `leanError` that a slighter
+ * tilt adds to an angle from vertical, and the share by which lengths along the run may be squeezed.
  */
 export function checkCamera(poses, delivery, track) {
   const { swing, plants, leg } = delivery;
-  const tilt = Math.abs(plants ? groundSlope(plants, leg) : runUpLean(poses, swing));
-  const steadyGround = plants && ![plants.front, plants.back].some((plant) => plant?.drift);
-  const width = swing.sideOn
-    ? Math.min(circleWidth(poses, delivery), steadyGround ? widthFromGrowth(poses, delivery, track) : 1)
-    : 1;
-  return { tilt, squeeze: 1 - width, tilted: tilt > MOST_TILT, notSquare: width < LEAST_WIDTH };
+  const tilt = Math.abs(swing.sideOn ? groundSlope(plants, leg) : runUpLean(poses, swing));
+  const [best, worst] = swing.sideOn ? widthsOf(poses, delivery, track) : [1, 1];
+  return {
+    notSquare: best < LEAST_WIDTH,
+    tilted: tilt > MOST_TILT,
+    leanError: Math.max(0, tilt - USUAL_TILT),
+    squeeze: 1 - worst,
+  };
 }

@@ -2,8 +2,8 @@
 // higher, so left-right mix-ups do not matter, and sizes its windows by the swing itself, so pace and a wrong capture
 // rate do not either.
 import { mean, median, ramp } from "../maths/numbers.js";
-import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
-import { ankleGap, between, facing, legLength, trunkLean } from "./body.js";
+import { ANKLES, HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
+import { ankleGap, between, facing, isOutside, legLength, trunkLean } from "./body.js";
 
 const BODY_WINDOW_MS = 600;
 const LONGEST_GAP_MS = 150;
@@ -15,7 +15,8 @@ const LEAST_SCORE = { sideOn: 0.25, endOn: 0.5 };
 // The score of a sign that the clip ends too soon to show.
 const UNSEEN = 0.75;
 // Side-on, the feet are further apart than this in the delivery stride, in leg lengths; end-on they are not.
-const SIDE_ON_STRIDE = 0.55;
+const SIDE_ON_STRIDE = 0.58;
+export const SIDE_ON_SWEEP = 0.6;
 
 /** Stretches of `poses` with no long gap. */
 function unbroken(poses) {
@@ -63,7 +64,14 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
     (middleOf(points, HIPS)[1] - Math.min(...SHOULDERS.map((at) => points[at][1]))) / trunk;
   const behind = most(poses.slice(first, peak + 1), (pose) => -ahead(pose));
   const inFront = most(between(poses, top.ms, Math.max(poses[last].ms, downMs + spanMs / 4)), ahead);
-  const sideOn = most(between(poses, upMs - spanMs, top.ms), ankleGap) / legLength(lead) > SIDE_ON_STRIDE;
+  const striding = between(poses, upMs - spanMs / 4, top.ms);
+  const withFeet = striding.filter(({ points }) => !ANKLES.some((ankle) => isOutside(points[ankle])));
+  const strideIn = (among) => (among.length ? median(among.map(ankleGap)) / legLength(lead) : 0);
+  const sweep = Math.min(behind, inFront);
+  // The legs cross while the front arm is up, so its swing is known as side-on by the step before.
+  const widest = Math.max(strideIn(striding), strideIn(between(poses, upMs - spanMs, upMs)));
+  // Feet below the picture are only the model's guess, so then the arm's sweep counts too.
+  const sideOn = widest > SIDE_ON_STRIDE || (withFeet.length < striding.length / 2 && sweep > SIDE_ON_SWEEP);
 
   const signs = {
     overhead: ramp(lifts[peak], LEAST_LIFT, 0.8),
@@ -94,12 +102,12 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
     risesBehind: sideOn ? ramp(behind, 0.1, 0.5) : cutShort ? 0.4 : 1,
     fallsInFront: sideOn ? later(ramp(inFront, 0, 0.4)) : 1,
     leansIn: sideOn
-      ? ramp(trunkLean(top.points, direction), -20, -5) * ramp(trunkLean(top.points, direction), 80, 65)
+      ? ramp(trunkLean(top.points, direction), -20, -5) * ramp(trunkLean(top.points, direction), 72, 58)
       : 1,
   };
   const score = Object.values(signs).reduce((product, sign) => product * sign);
   const side = Math.round(mean(raised.map(higherArm)));
-  return { side, direction, sideOn, sweep: Math.min(behind, inFront), top, upMs, downMs, spanMs, score };
+  return { side, direction, sideOn, sweep, stride: strideIn(withFeet), top, upMs, downMs, spanMs, score };
 }
 
 function swingsIn(poses) {

@@ -8,8 +8,6 @@ import { firstUnsupported, unseenAt } from "./rows.js";
 
 // Past this error from the joints alone, a reading could be 15 degrees out, and is not shown.
 const MOST_ERROR = { frontKnee: 8, backKnee: 8, frontLegPlant: 6, trunk: 6, arm: 9, frontFoot: 12 };
-// The slope that uneven ground and a stride off line give a level camera.
-const USUAL_TILT = 3;
 const MOST_STRIKE_ERROR = 9;
 const MOST_FLAT_SLOPE = 18;
 const PAST_STRAIGHT = -3;
@@ -60,9 +58,7 @@ export function measureAngles(poses, { swing, leg, instants, plants }, camera) {
 
   function fromVertical(result) {
     if (camera.tilted) return { reasonCode: "camera_tilted" };
-    return result.reasonCode
-      ? result
-      : { ...result, error: Math.hypot(result.error, Math.max(0, camera.tilt - USUAL_TILT)) };
+    return result.reasonCode ? result : { ...result, error: Math.hypot(result.error, camera.leanError) };
   }
 
   const liveAngle = (name, pose) => {

@@ -12,13 +12,16 @@ import { posesOf } from "./posesOf.js";
 import { rowsFor } from "./rows.js";
 import { isTrackingOk } from "./trackingQuality.js";
 
+// A stride narrower than this in the picture, in leg lengths, is seen from nearer an end than the side.
+const FULL_STRIDE = 0.75;
 const ARMS = ["left", "right"];
 
 function problemWith(poses, delivery, trackingOk, view) {
   if (!poses.length) return "no_bowler";
   if (!delivery) return trackingOk ? "no_delivery" : "poor_tracking";
-  if (delivery.swing.sideOn !== (view === "side"))
-    return view === "side" ? "end_on_in_side_slot" : "side_on_in_end_slot";
+  const { sideOn, stride } = delivery.swing;
+  if (view === "side" && !sideOn) return "end_on_in_side_slot";
+  if (view !== "side" && sideOn) return stride < FULL_STRIDE ? "not_in_line" : "side_on_in_end_slot";
   return trackingOk ? null : "poor_tracking";
 }
 

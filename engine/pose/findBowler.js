@@ -1,5 +1,5 @@
 // Chooses the bowler from the whole clip: the person whose arm swings over the top most like a delivery.
-import { findSwings } from "../delivery/findSwings.js";
+import { findSwings, SIDE_ON_SWEEP } from "../delivery/findSwings.js";
 import { maxBy } from "../maths/numbers.js";
 import { fuseSightings } from "./clean/fuseSightings.js";
 import { nameBowlingArm } from "./clean/nameBowlingArm.js";
@@ -11,7 +11,6 @@ import { fits, isSurePerson } from "./sighting.js";
 import { surveyPeople } from "./surveyPeople.js";
 
 const LEAST_LIFT = 0.4;
-const CLEAR_SWEEP = 0.6;
 const SMALLEST_TILE = 300;
 const [CLEAR_HEAT, LEAST_CLEAR_SIGHTINGS] = [0.65, 5];
 const MOST_SUSPECTS = 5;
@@ -32,7 +31,7 @@ async function examine(viewer, frames, path, suspect) {
   const swingsIn = (sightings) => findSwings(fuseSightings(sightings, timesMs));
   const raisedMs = timesMs[suspect.frame];
   const hinted = swingsIn(path).find(
-    ({ top, sweep }) => sweep > CLEAR_SWEEP && Math.abs(top.ms - raisedMs) < CHECK_AFTER_MS,
+    ({ top, sweep }) => sweep > SIDE_ON_SWEEP && Math.abs(top.ms - raisedMs) < CHECK_AFTER_MS,
   );
   const [from, to] = hinted
     ? [hinted.upMs - CHECK_BEFORE_MS / 2, hinted.downMs + CHECK_BEFORE_MS / 2]

@@ -182,6 +182,8 @@ export default {
       "This clip was given as side-on, but it looks down the pitch. Analyse it again as front-on or back-on, or film from the side.",
     side_on_in_end_slot:
       "This clip was given as front-on or back-on, but it was filmed from the side. Analyse it again as side-on, or film from in line with the pitch.",
+    not_in_line:
+      "The camera is too far to one side of the bowler's run, so leaning forward looks like leaning sideways. Stand in line with the run-up.",
     not_square:
       "The camera is too far round from square-on, which bends the angles. Stand level with the crease and face straight across the pitch.",
     camera_tilted: "The camera is tilted, which skews this angle. Hold the phone level, or stand it on a tripod.",

@@ -184,6 +184,8 @@ export default {
       "Yeh clip side wali batayi gayi hai, par pitch ki line se bani hai. Ise saamne ya peeche wali batakar dobara bhejo, ya side se video banao.",
     side_on_in_end_slot:
       "Yeh clip saamne ya peeche wali batayi gayi hai, par side se bani hai. Ise side wali batakar dobara bhejo, ya pitch ki line se video banao.",
+    not_in_line:
+      "Camera bowler ke run ki line se bahut hatkar hai, isliye aage ka jhukaav side ka jhukaav dikhta hai. Run-up ki seedh mein khade ho.",
     not_square:
       "Camera bahut tirchhi jagah par hai, jisse angles bigadte hain. Crease ki line mein khade ho aur camera seedha pitch ke aar-paar rakho.",
     camera_tilted: "Camera tedha hai, jisse yeh angle bigadta hai. Phone seedha pakdo ya tripod par rakho.",

@@ -30,6 +30,7 @@ test("a clip that cannot be measured at all says why on every row", () => {
     [{ view: "back" }, "side", "end_on_in_side_slot"],
     [{ view: "side" }, "front", "side_on_in_end_slot"],
     [{ yaw: 45 }, "side", "not_square"],
+    [{ view: "front", yaw: 12 }, "front", "not_in_line"],
   ];
   for (const [drawn, view, problem] of cases) {
     const reading = read(perfectTrack(drawn), { view });

@@ -73,37 +73,24 @@ function judgeSwing(poses, lifts, trunk, [first, peak, last]) {
   // Feet below the picture are only the model's guess, so then the arm's sweep counts too.
   const sideOn = widest > SIDE_ON_STRIDE || (withFeet.length < striding.length / 2 && sweep > SIDE_ON_SWEEP);
 
+  const earlierLift = most(between(lead, 0, upMs), lift);
+  const laterDrop = most(after, (pose) => -lift(pose));
+  const fold = most(after, (pose) => height(top) - height(pose));
+  const lean = trunkLean(top.points, direction);
+  // Each is 1 when it looks like a delivery and falls toward 0 as it does not.
   const signs = {
     overhead: ramp(lifts[peak], LEAST_LIFT, 0.8),
     seenRising: 0.3 + 0.7 * ramp(lifts[peak] - lifts[first], 0.2, 0.6),
     // The front arm swings up behind the back in the follow-through, but by then the trunk is bent double.
     standsTall: ramp(height(top), 0.55, 0.8),
-    frontArmLed:
-      0.4 +
-      0.6 *
-        ramp(
-          most(
-            lead.filter(({ ms }) => ms < upMs),
-            lift,
-          ),
-          -0.3,
-          0.2,
-        ),
+    frontArmLed: 0.4 + 0.6 * ramp(earlierLift, -0.3, 0.2),
     frontArmDown: ramp(-median(raised.map((pose) => lift(pose, 1 - higherArm(pose)))), -0.3, 0.1),
-    comesDown: later(
-      ramp(
-        most(after, (pose) => -lift(pose)),
-        -0.1,
-        0.35,
-      ),
-    ),
-    trunkFolds: later(0.3 + 0.7 * ramp(height(top) + most(after, (pose) => -height(pose)), 0.1, 0.35)),
+    comesDown: later(ramp(laterDrop, -0.1, 0.35)),
+    trunkFolds: later(0.3 + 0.7 * ramp(fold, 0.1, 0.35)),
     // Side-on, the wrist rises behind the shoulder and falls in front of it, over a trunk that leans forward.
     risesBehind: sideOn ? ramp(behind, 0.1, 0.5) : cutShort ? 0.4 : 1,
     fallsInFront: sideOn ? later(ramp(inFront, 0, 0.4)) : 1,
-    leansIn: sideOn
-      ? ramp(trunkLean(top.points, direction), -20, -5) * ramp(trunkLean(top.points, direction), 72, 58)
-      : 1,
+    leansIn: sideOn ? ramp(lean, -20, -5) * ramp(lean, 72, 58) : 1,
   };
   const score = Object.values(signs).reduce((product, sign) => product * sign);
   const side = Math.round(mean(raised.map(higherArm)));

@@ -43,7 +43,7 @@ function placeInstants(instants, corrections, poses, track) {
 /** An angle for each frame through the delivery, where the heavy model looked, and null elsewhere. */
 function seriesOf(track, poses, { swing, instants }, angleIn) {
   const times = Object.values(instants).flatMap(({ ms }) => ms ?? []);
-  const fromMs = Math.min(instants.bfc?.ms ?? Infinity, swing.upMs - swing.spanMs, ...times) - swing.spanMs / 4;
+  const fromMs = Math.min(swing.upMs - swing.spanMs, ...times) - swing.spanMs / 4;
   const toMs = Math.max(swing.downMs, instants.release.ms ?? 0);
   const values = track.frames.map(() => null);
   poses.forEach((pose, i) => {

@@ -9,7 +9,7 @@ import { userDay } from "../http/userDay.js";
 import { lockOwnAnalysis, visibleAnalyses } from "./access.js";
 import { createAnalysis, deleteAnalysis, failAnalysis, retryAnalysis } from "./lifecycle.js";
 import { mediaLinks } from "./mediaLinks.js";
-import { SCORED_CATEGORIES, showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
+import { showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
 
 const CREATE = {
   summary: "Make an analysis and reserve what pays for it",
@@ -69,7 +69,7 @@ export async function analysisRoutes(app, services) {
   app.get("/analyses", { schema: LIST }, async (request) => {
     const { workspaceId, subjectUserId, before, limit } = request.query;
     const rows = await visibleAnalyses(db, request.userId)
-      .select([...SUMMARY_COLUMNS, SCORED_CATEGORIES, "serial"])
+      .select([...SUMMARY_COLUMNS, "serial"])
       .$if(workspaceId !== undefined, (query) => query.where("workspaceId", "=", workspaceId))
       .$if(subjectUserId !== undefined, (query) => query.where("subjectUserId", "=", subjectUserId))
       .$if(before !== undefined, (query) => query.where("serial", "<", before))

@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import { wording } from "../../rules/wording.js";
 import { userDay } from "../http/userDay.js";
 import { withAdaptedPlan } from "../reports/adaptedReport.js";
@@ -21,11 +20,14 @@ const PLAIN_FIELDS = [
 ];
 
 /** The columns that `summaryOf` reads, which leave out the large ones. */
-export const SUMMARY_COLUMNS = [...PLAIN_FIELDS, "submitterId", "failParams", "thumbnailKey", "actionScore"].map(
-  (column) => `analyses.${column}`,
-);
-
-export const SCORED_CATEGORIES = sql`json_array_length(analyses.report -> 'scorecard')`.as("scoredCategories");
+export const SUMMARY_COLUMNS = [
+  ...PLAIN_FIELDS,
+  "submitterId",
+  "failParams",
+  "thumbnailKey",
+  "actionScore",
+  "scoredCategories",
+].map((column) => `analyses.${column}`);
 
 const hasReport = ({ status, tier }) => status === "done" && tier === "full";
 
@@ -39,10 +41,7 @@ export function summaryOf(row, userId, links) {
     canChange: canChange(row, userId),
     failReason: reasonFor(row.failCode, row.failParams, row.reportLang),
     thumbnailUrl: row.thumbnailKey ? links.toFile(row.thumbnailKey) : null,
-    ...(hasReport(row) && {
-      actionScore: row.actionScore,
-      scoredCategories: row.scoredCategories ?? row.report.scorecard.length,
-    }),
+    ...(hasReport(row) && { actionScore: row.actionScore, scoredCategories: row.scoredCategories }),
   };
 }
 

@@ -1,6 +1,7 @@
 import { coreTables } from "./coreTables.js";
 import { billingTables } from "../billing/billingTables.js";
 import { chatTables } from "../chat/chatTables.js";
+import { scoredCategories } from "../reports/scoredCategories.js";
 import { trainingTables } from "../training/trainingTables.js";
 
 /** Applied in order of name. A released migration never changes: add another. */
@@ -9,4 +10,5 @@ export const MIGRATIONS = {
   "0002-training": trainingTables,
   "0003-chat": chatTables,
   "0004-billing": billingTables,
+  "0005-scored-categories": scoredCategories,
 };

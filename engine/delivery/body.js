@@ -7,16 +7,19 @@ export const SIDES = [0, 1];
 
 export const between = (poses, fromMs, toMs) => poses.filter(({ ms }) => ms >= fromMs && ms <= toMs);
 
-export const legOf = (points, side) => [HIPS, KNEES, ANKLES].map((pair) => points[pair[side]]);
+export const legJoints = (side) => [HIPS[side], KNEES[side], ANKLES[side]];
+export const legOf = (points, side) => legJoints(side).map((joint) => points[joint]);
 
-/** Thigh plus shank. A leg looks shorter when it points at the camera, so the longer readings are the true ones. */
+/** Thigh plus shank of each leg, as one skeleton shows them. */
+export const legLengthsIn = (points) =>
+  SIDES.map((side) => {
+    const [hip, knee, ankle] = legOf(points, side);
+    return distance(hip, knee) + distance(knee, ankle);
+  });
+
+/** A leg looks shorter when it points at the camera, so the longer readings are the true ones. */
 export function legLength(poses) {
-  const lengths = poses.flatMap(({ points }) =>
-    SIDES.map((side) => {
-      const [hip, knee, ankle] = legOf(points, side);
-      return distance(hip, knee) + distance(knee, ankle);
-    }),
-  );
+  const lengths = poses.flatMap(({ points }) => legLengthsIn(points));
   return quantile(lengths, 0.85);
 }
 

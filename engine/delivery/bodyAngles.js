@@ -2,7 +2,7 @@
 import { distance, leanFromUp, toDegrees, turnAt, unwrap } from "../maths/geometry.js";
 import { median, sum } from "../maths/numbers.js";
 import { ANKLES, HEELS, HIPS, KNEES, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
-import { armAngle, isOutside, skeletonConfidence, trunkLean } from "./body.js";
+import { armAngle, isOutside, legJoints, legOf, skeletonConfidence, trunkLean } from "./body.js";
 
 // A landmark's error in leg lengths: what remains when it is seen clearly, and what is added as confidence falls to 0.
 const CLEAR_ERROR = 0.009;
@@ -14,11 +14,9 @@ const BONE_PLAY = 0.15;
 const [SHARED_ERROR, SKELETON_DOUBT_ERROR] = [1.2, 32];
 const LEAST_CONFIDENCE = 0.2;
 
-export const legJoints = (side) => [HIPS[side], KNEES[side], ANKLES[side]];
-
 /** How far a knee is bent: positive in the usual way, negative past straight. */
 export function kneeBend(points, side, direction) {
-  const [hip, knee, ankle] = legJoints(side).map((joint) => points[joint]);
+  const [hip, knee, ankle] = legOf(points, side);
   return unwrap(direction * turnAt(knee, hip, ankle) - 180);
 }
 

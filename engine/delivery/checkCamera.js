@@ -1,9 +1,9 @@
 // Whether the camera stood where the angles need it: square to the run, and level.
 import { robustSlope } from "../maths/fitting.js";
 import { distance, toDegrees } from "../maths/geometry.js";
-import { median, sum } from "../maths/numbers.js";
+import { mean, median } from "../maths/numbers.js";
 import { HIPS, middleOf, SHOULDERS, trunkLength, WRISTS } from "../pose/landmarks.js";
-import { armAngle, between, legOf, SIDES, trunkLean } from "./body.js";
+import { armAngle, between, legLengthsIn, trunkLean } from "./body.js";
 
 // Uneven ground and a stride off line give a level camera the first of these slopes.
 const [USUAL_TILT, MOST_TILT] = [3, 9];
@@ -33,13 +33,7 @@ function runUpLean(poses, { upMs, spanMs }) {
   return median(runUp.map(({ points }) => trunkLean(points, 1)));
 }
 
-function bodySize(points) {
-  const bones = SIDES.flatMap((side) => {
-    const [hip, knee, ankle] = legOf(points, side);
-    return [distance(hip, knee), distance(knee, ankle)];
-  });
-  return sum(bones) / 2 + trunkLength(points);
-}
+const bodySize = (points) => mean(legLengthsIn(points)) + trunkLength(points);
 
 /** The cosine of the run's angle from square-on: a bowler who is not crossing squarely grows or shrinks as they go. */
 function widthFromGrowth(poses, { swing, leg }, track) {

@@ -1,8 +1,7 @@
 // From a track to its moments and measurements. Pure, so a corrected moment is measured again without any video.
 import { range } from "../maths/numbers.js";
 import { HEELS, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
-import { frameGapMs, nearestPose } from "./body.js";
-import { legJoints } from "./bodyAngles.js";
+import { frameGapMs, legJoints, nearestPose } from "./body.js";
 import { checkCamera } from "./checkCamera.js";
 import { checkClock } from "./checkClock.js";
 import { findDelivery } from "./findDelivery.js";

@@ -3,7 +3,6 @@ import { distance, midpoint } from "../maths/geometry.js";
 import { mean } from "../maths/numbers.js";
 
 export const LANDMARK_COUNT = 33;
-export const NOSE = 0;
 
 /** Two more points that the model gives after the 33, from which the next crop is cut. */
 export const [BODY_CENTRE, BODY_TOP] = [33, 34];

@@ -18,7 +18,7 @@ const MODELS = {
   heavy: ["pose_landmark_heavy.tflite", LANDMARK_OUTPUTS],
 };
 
-export const tflitePath = (name) => require.resolve(`@mediapipe/pose/${MODELS[name][0]}`);
+const tflitePath = (name) => require.resolve(`@mediapipe/pose/${MODELS[name][0]}`);
 
 /** Each model's ONNX file by name, converted now if it is not there yet. */
 export async function modelFiles() {

@@ -2,26 +2,29 @@ import { experimental_createQueryPersister as createQueryPersister } from "@tans
 import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
 import { useSyncExternalStore } from "react";
 import { AppState } from "react-native";
-import { accountStorage, whenAccountChanges } from "../state/accountStorage";
+import { accountStorage, CACHE_PREFIX, whenAccountChanges } from "../state/accountStorage";
 import { watchConnection } from "../utils/watchConnection";
 
 onlineManager.setEventListener(watchConnection);
 AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
 
-export const isOnline = () => onlineManager.isOnline();
-export const onConnectionChange = (listener) => onlineManager.subscribe(listener);
+const isOnline = () => onlineManager.isOnline();
+const onConnectionChange = (listener) => onlineManager.subscribe(listener);
 export const useOnline = () => useSyncExternalStore(onConnectionChange, isOnline);
+
+// Android cannot read an entry over 2 MB, and a Devanagari letter takes three bytes.
+const LONGEST_ENTRY = 600_000;
 
 let storage = null;
 
-// One entry per query, since Android cannot read an entry larger than 2 MB. A cache that fails to save loses nothing.
+// An entry for each query. One that cannot be saved leaves the last that could, and loses nothing.
 const persister = createQueryPersister({
-  prefix: "cache",
+  prefix: CACHE_PREFIX,
   buster: "1",
   maxAge: Infinity,
   storage: {
     getItem: async (key) => storage?.getItem(key),
-    setItem: async (key, value) => storage?.setItem(key, value).catch(() => {}),
+    setItem: async (key, value) => value.length <= LONGEST_ENTRY && storage?.setItem(key, value).catch(() => {}),
     removeItem: async (key) => storage?.removeItem(key),
   },
 });
@@ -44,7 +47,7 @@ export function keepAnswer(queryKey, data) {
 export async function forgetAnswer(queryKey) {
   const { queryHash } = queryClient.defaultQueryOptions({ queryKey });
   queryClient.removeQueries({ queryKey, exact: true });
-  await storage?.removeItem(`cache-${queryHash}`);
+  await storage?.removeItem(`${CACHE_PREFIX}-${queryHash}`);
 }
 
 whenAccountChanges((userId) => {

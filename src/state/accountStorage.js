@@ -1,16 +1,25 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { create } from "zustand";
-import { createJSONStorage, persist } from "zustand/middleware";
-import i18n from "../i18n";
-import { showToast } from "./prompts";
+
+/** Starts the keys of the server's answers, which can be fetched again. */
+export const CACHE_PREFIX = "cache";
+
+async function dropCachedAnswers() {
+  const cached = (await AsyncStorage.getAllKeys()).filter((key) => key.includes(`:${CACHE_PREFIX}-`));
+  if (cached.length > 0) await AsyncStorage.multiRemove(cached);
+}
+
+/** Cached answers must never crowd out what exists only on this phone. A browser has about 5 MB for both. */
+const makingRoomFor = (write) => write().catch(() => dropCachedAnswers().then(write));
 
 /** AsyncStorage as one account sees it. No key is shared with another account on the same phone. */
 export function accountStorage(userId) {
   const prefix = `account:${userId}:`;
+  const fullKey = (key) => prefix + key;
   return {
-    getItem: (key) => AsyncStorage.getItem(prefix + key),
-    setItem: (key, value) => AsyncStorage.setItem(prefix + key, value),
-    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    fullKey,
+    getItem: (key) => AsyncStorage.getItem(fullKey(key)),
+    setItem: (key, value) => makingRoomFor(() => AsyncStorage.setItem(fullKey(key), value)),
+    removeItem: (key) => AsyncStorage.removeItem(fullKey(key)),
     keys: async () =>
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)).map((key) => key.slice(prefix.length)),
   };
@@ -38,43 +47,4 @@ export async function eraseAccountData(userId) {
   const storage = accountStorage(userId);
   await Promise.all((await storage.keys()).map(storage.removeItem));
   await Promise.all(eraseListeners.map((listener) => listener(userId)));
-}
-
-/** Makes a store's `await setState(...)` false, so that a form can stay open. */
-function reportFailedSave() {
-  showToast(i18n.t("common.errors.not_saved"));
-  return false;
-}
-
-/**
- * A persisted zustand store that holds the signed-in account's state only.
- * `options` are those of zustand's persist: a `version`, and `migrate` and `partialize` where needed.
- */
-export function createAccountStore(name, initialState, options) {
-  let source = null;
-  // Unset until the stored state is in, so that an empty store is never written over it.
-  let target = null;
-
-  const store = create(
-    persist(initialState, {
-      ...options,
-      name,
-      skipHydration: true,
-      storage: createJSONStorage(() => ({
-        getItem: async (key) => (await source?.getItem(key)) ?? null,
-        setItem: (key, value) => target?.setItem(key, value).catch(reportFailedSave),
-        removeItem: (key) => target?.removeItem(key),
-      })),
-    }),
-  );
-
-  whenAccountChanges(async (userId) => {
-    target = null;
-    source = userId ? accountStorage(userId) : null;
-    store.setState(store.getInitialState(), true);
-    await store.persist.rehydrate();
-    if (!store.persist.hasHydrated()) throw new Error(`The stored "${name}" could not be read`);
-    target = source;
-  });
-  return store;
 }

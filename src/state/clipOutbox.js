@@ -2,7 +2,8 @@ import { randomUUID } from "expo-crypto";
 import { create } from "zustand";
 import { dropClip, dropClipsOf, keepClip } from "../utils/clips/clipFiles";
 import { useAccount } from "./account";
-import { createAccountStore, whenAccountErased } from "./accountStorage";
+import { whenAccountErased } from "./accountStorage";
+import { createAccountStore } from "./accountStore";
 
 /** The four slots of New Analysis, and the view that each takes. */
 export const SLOT_VIEWS = { side: "side", front: "front", back: "back", otherSide: "side" };

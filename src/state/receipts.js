@@ -5,7 +5,7 @@ import { billing } from "../billing";
 import i18n from "../i18n";
 import { errorText } from "../i18n/errorText";
 import { setUser } from "./account";
-import { createAccountStore } from "./accountStorage";
+import { createAccountStore } from "./accountStore";
 import { showToast } from "./prompts";
 
 const FIRST_WAIT_MS = 5000;

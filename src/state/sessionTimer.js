@@ -1,8 +1,7 @@
 import { randomUUID } from "expo-crypto";
 import { startTimer } from "../../rules/sessionTimer";
-import { createAccountStore } from "./accountStorage";
+import { createAccountStore } from "./accountStore";
 
-// Stored apart from the log, so that counting a ball writes a few bytes and not years of sessions.
 export const useTimerStore = createAccountStore("session-timer", () => ({ timer: null }), { version: 1 });
 
 export const useTimer = () => useTimerStore((state) => state.timer);

@@ -1,9 +1,13 @@
 import { randomUUID } from "expo-crypto";
 import { EMPTY_LOG, withDeleted, withSaved } from "../../rules/trainingSync";
-import { createAccountStore } from "./accountStorage";
+import { createAccountStore } from "./accountStore";
+import { LOG_VERSION, trainingLogEntries } from "./trainingLogEntries";
 
 /** The signed-in account's log, as rules/trainingSync.js describes it. */
-export const useTrainingLog = createAccountStore("training-log", () => EMPTY_LOG, { version: 1 });
+export const useTrainingLog = createAccountStore("training-log", () => EMPTY_LOG, {
+  version: LOG_VERSION,
+  layout: trainingLogEntries,
+});
 
 export const useSessions = () => useTrainingLog((log) => log.sessions);
 

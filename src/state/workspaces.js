@@ -2,7 +2,7 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { useUser } from "./account";
-import { createAccountStore } from "./accountStorage";
+import { createAccountStore } from "./accountStore";
 
 // Null is the Personal workspace, and everyone in an academy.
 const useChoice = createAccountStore("workspace", () => ({ academyId: null, bowlerId: null }), { version: 1 });

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { api } from "../../src/api/client";
 import { resumeAccount, signOut, useAccount } from "../../src/state/account";
-import { createAccountStore } from "../../src/state/accountStorage";
+import { createAccountStore } from "../../src/state/accountStore";
 import { readToken } from "../../src/utils/tokenVault";
 import { answer, refusal, signInAs } from "./support/signedIn";
 

@@ -123,6 +123,26 @@ test("a delivery submitted offline waits, survives being signed out, and is sent
   await page.getByRole("radio", { name: "Front-on" }).waitFor();
 });
 
+test("deliveries submitted offline in two tabs are both analysed, and each is paid for once", async () => {
+  const { page: first, bowler } = await app.open();
+  await bowler.giveCredits(3);
+  const second = await first.context().newPage();
+  await second.goto(app.server.url);
+  for (const tab of [first, second]) await openNewAnalysis(tab);
+  await first.context().setOffline(true);
+  for (const tab of [first, second]) {
+    await pickClip(tab, "Side-on", scripted());
+    await submitAnalysis(tab);
+    await seeText(tab, "Waiting for a connection");
+  }
+  await first.close();
+
+  await second.context().setOffline(false);
+  const statuses = async () => (await analysesOf(bowler)).map(({ status }) => status).join();
+  await waitFor(async () => (await statuses()) === "done,done", "both analyses");
+  assert.equal((await bowler.me()).credits, 2);
+});
+
 test("an analysis can be cancelled, retried and deleted", async () => {
   const { page, bowler } = await app.open();
   const hold = join(app.server.folder, "go");

@@ -16,8 +16,10 @@ const seeSynced = (page) => page.getByRole("img", { name: "Synced", exact: true 
 const openSession = (page, name) => page.getByRole("button", { name }).last().click();
 const onServer = async (bowler) => (await bowler.get("/training-sessions")).body.sessions;
 
-const storedLog = (page, bowler) =>
-  page.evaluate((key) => JSON.parse(localStorage.getItem(key)).state, `account:${bowler.id}:training-log`);
+async function storedSessions(page) {
+  const entries = await page.evaluate(() => Object.entries(localStorage));
+  return entries.filter(([key]) => key.includes(":training-log:")).flatMap(([, sessions]) => JSON.parse(sessions));
+}
 
 /** The Training tab of a phone in India, for a bowler who has logged `sessions`. */
 async function openTraining({ sessions = [], now = "2025-01-08T18:00:00" } = {}) {
@@ -87,12 +89,12 @@ test("acceptance check 9: a session logged offline shows at once, survives a res
   await restart(page);
   await seeText(page, UNSENT);
   await page.getByRole("button", { name: "Start a session" }).waitFor();
-  assert.equal((await storedLog(page, bowler)).sessions[0].syncState, "local");
+  assert.equal((await storedSessions(page))[0].syncState, "local");
   assert.deepEqual(await onServer(bowler), []);
 
   await page.context().setOffline(false);
   await seeSynced(page);
-  const [stored] = (await storedLog(page, bowler)).sessions;
+  const [stored] = await storedSessions(page);
   assert.deepEqual(await onServer(bowler), [{ ...stored, userId: bowler.id }]);
   assert.deepEqual(
     [stored.type, stored.startedAt, stored.durationSec, stored.balls, stored.effort, stored.syncState],
@@ -166,7 +168,8 @@ test("filling in, editing, deleting and undoing all show in the streak and total
   await press(page, "Undo");
   await seeStreak(page, 3);
   const durations = async () => (await onServer(bowler)).map((session) => session.durationSec).join();
-  await waitFor(async () => (await storedLog(page, bowler)).sessions[1].syncState === "synced", "the undo to sync");
+  const allSynced = async () => (await storedSessions(page)).every(({ syncState }) => syncState === "synced");
+  await waitFor(allSynced, "the undo to sync");
   assert.equal(await durations(), "1200,3000,1200");
 });
 
@@ -225,6 +228,33 @@ test("an unsynced session outlasts a 401, and never reaches another account on t
   await seeSynced(page);
   await seeTotal(page, "Minutes: 33.");
   assert.deepEqual(await minutesOf(await app.server.signIn(bowler.email)), [33]);
+});
+
+test("two offline tabs keep and show each other's sessions, and the server gets them all", async () => {
+  const { page: first, bowler } = await openTraining();
+  const second = await first.context().newPage();
+  await second.goto(app.server.url);
+  await openTab(second, "Training");
+  await cutNetwork(first);
+
+  await addSession(first, "33");
+  await addSession(second, "44");
+  await seeTotal(first, "Minutes: 77.");
+  await second.close();
+  await restart(first);
+  await seeTotal(first, "Minutes: 77.");
+
+  await first.context().setOffline(false);
+  await waitFor(async () => (await onServer(bowler)).length === 2, "both sessions to sync");
+});
+
+test("the note that a session is saved does not follow to another tab", async () => {
+  const { page } = await openTraining();
+  await addSession(page, "33");
+  await seeText(page, "Session saved");
+  await openTab(page, "Coach");
+  await field(page, "Your question").waitFor();
+  assert.equal(await page.getByText("Session saved").count(), 0);
 });
 
 test("on the smallest phone, each day of the chart is 44 pt wide and on the screen", async () => {

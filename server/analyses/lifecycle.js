@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 import { lockUser } from "../accounts/users.js";
 import { NOW, secondsFromNow } from "../database/sql.js";
 import { release, reserve } from "../ledger/ledger.js";
-import { unwrittenReport } from "../reports/reportOn.js";
 import { placeAnalysis } from "./access.js";
 import { tidyFiles, tidyFilesLater } from "./files.js";
 
@@ -48,7 +47,7 @@ export async function createAnalysis(trx, userId, { tier, clips, today, idempote
       status: "uploading",
       submitterId: userId,
       reportLang: user.reportLang,
-      report: unwrittenReport(tier, today),
+      planStartDate: today,
       ...(await placeAnalysis(trx, user, place)),
       ...(await reserve(trx, { userId, tier, analysisId: id })),
     })
@@ -100,7 +99,7 @@ export async function retryAnalysis(trx, services, analysis, { userId, today }) 
     submitterId: userId,
     idempotencyKey: userId === submitterId ? idempotencyKey : null,
     status: "uploading",
-    report: unwrittenReport(tier, today),
+    planStartDate: today,
     failCode: null,
     failParams: null,
     failClipIndex: null,

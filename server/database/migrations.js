@@ -1,8 +1,11 @@
-import { coreTables } from "./coreTables.js";
+import { planStartDate } from "../analyses/planStartDate.js";
 import { billingTables } from "../billing/billingTables.js";
 import { chatTables } from "../chat/chatTables.js";
+import { chosenThreadIds } from "../chat/chosenThreadIds.js";
 import { scoredCategories } from "../reports/scoredCategories.js";
+import { sessionsByStart } from "../training/sessionsByStart.js";
 import { trainingTables } from "../training/trainingTables.js";
+import { coreTables } from "./coreTables.js";
 
 /** Applied in order of name. A released migration never changes: add another. */
 export const MIGRATIONS = {
@@ -11,4 +14,7 @@ export const MIGRATIONS = {
   "0003-chat": chatTables,
   "0004-billing": billingTables,
   "0005-scored-categories": scoredCategories,
+  "0006-plan-start-date": planStartDate,
+  "0007-sessions-by-start": sessionsByStart,
+  "0008-chosen-thread-ids": chosenThreadIds,
 };

@@ -32,7 +32,7 @@ export function thumbnailOf({ clips }) {
 
 /** Makes a stored result the analysis's own, with its report if it is a full one. Returns a failure if it cannot. */
 async function publish(trx, analysis, result) {
-  const report = analysis.tier === "full" ? reportOn(analysis, result.measurements) : undefined;
+  const report = analysis.tier === "full" ? reportOn(analysis, result.measurements, analysis.planStartDate) : undefined;
   if (report === null) return { code: "nothing_to_score" };
   await changeAnalysis(trx, analysis.id, {
     status: "done",

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { replacesStored, sessionSchema } from "../../rules/trainingSession.js";
 import { lockUser } from "../accounts/users.js";
 import { notFound } from "../http/errors.js";
@@ -47,16 +48,26 @@ export const deleteSession = (db, userId, id) =>
     return Boolean(stored);
   });
 
-/** A user's sessions, newest first. `fromDay` leaves out those that started before that date. */
-export async function listSessions(db, userId, { fromDay = "" } = {}) {
+/** A user's sessions, newest first: all of them, or those that started from `fromDay` and before `beforeDay`. */
+export async function listSessions(db, userId, { fromDay = "", beforeDay } = {}) {
   const rows = await rowsOf(db, userId)
     .where("deleted", "=", false)
     .where("startedAt", ">=", fromDay)
+    .$if(beforeDay !== undefined, (query) => query.where("startedAt", "<", beforeDay))
     .orderBy("startedAt", "desc")
     .orderBy("id", "desc")
     .selectAll()
     .execute();
   return rows.map(present);
+}
+
+/** Every date on which the user logged a session, oldest first. */
+export async function listTrainingDays(db, userId) {
+  const { days } = await rowsOf(db, userId)
+    .where("deleted", "=", false)
+    .select(sql`json_agg(distinct left(started_at, 10) order by left(started_at, 10))`.as("days"))
+    .executeTakeFirstOrThrow();
+  return days ?? [];
 }
 
 /** What was saved or deleted after the cursor `since`, oldest change first. */

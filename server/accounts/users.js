@@ -36,7 +36,7 @@ export async function lockUser(trx, userId) {
 }
 
 /** Makes an account with its Personal workspace, and returns its id. */
-export async function createUser(trx, services, { email, identity }) {
+async function createUser(trx, services, { email, identity }) {
   const allowances = await startingAllowances(trx, services, email ?? identity);
   const { id } = await trx
     .insertInto("users")

@@ -37,10 +37,11 @@ async function takeBack(trx, user, purchase) {
 }
 
 // Once the buyer has deleted their account, a subscription's next period goes to whoever presents it.
-const boughtForAnother = async (trx, user, { accountId }) =>
-  accountId !== user.id &&
-  id.safeParse(accountId).success &&
-  Boolean(await trx.selectFrom("users").select("id").where("id", "=", accountId).executeTakeFirst());
+async function boughtForAnother(trx, user, { accountId }) {
+  const buyers = trx.selectFrom("users").select("id");
+  const buyer = accountId && (await buyers.where("id", "=", id.parse(accountId)).executeTakeFirst());
+  return Boolean(buyer) && buyer.id !== user.id;
+}
 
 /**
  * Pays out a verified sale, once. Resolves to null, or to a refusal's code: it is not thrown, since what a revocation

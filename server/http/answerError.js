@@ -16,8 +16,9 @@ function fromValidation({ validation: [{ instancePath, message }], validationCon
 function asApiError(error) {
   if (error instanceof ApiError) return error;
   if (error.validation) return fromValidation(error);
-  if (NUL_IN_TEXT.includes(error.code))
+  if (NUL_IN_TEXT.includes(error.code)) {
     return new ApiError(400, "invalid_request", "Text cannot hold a NUL character.");
+  }
   if (error.statusCode === 415) {
     return new ApiError(415, "unsupported_type", "Send application/json, or application/octet-stream for a clip.");
   }
@@ -30,13 +31,16 @@ function asApiError(error) {
   return new ApiError(500, "server_error", "Something went wrong on our side. Try again.");
 }
 
-/** Turns whatever a route threw into `{ error: { code, message } }`. */
+/**
+ * Turns whatever a route threw into `{ error: { code, message } }`. An upload's `receivedBytes` is also at the top,
+ * where its other answers have it.
+ */
 export function answerError(error, request, reply) {
-  const { status, code, message, extra } = asApiError(error);
+  const { status, code, message, details } = asApiError(error);
   if (status >= 500) request.log.error({ err: error }, "a request failed");
-  if (extra.retryAfterSeconds) reply.header("retry-after", extra.retryAfterSeconds);
+  if (details.retryAfterSeconds) reply.header("retry-after", details.retryAfterSeconds);
   return reply
     .code(status)
     .type("application/json")
-    .send({ ...extra, error: { code, message, ...extra } });
+    .send({ error: { code, message, ...details }, receivedBytes: details.receivedBytes });
 }

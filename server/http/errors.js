@@ -1,12 +1,12 @@
 import { wording } from "../../rules/wording.js";
 
-/** An answer other than success. `extra` fields go beside `code` and `message` in the body. */
+/** An answer other than success. `details` go beside `code` and `message` in the body's `error`. */
 export class ApiError extends Error {
   name = "ApiError";
 
-  constructor(status, code, message, extra = {}) {
+  constructor(status, code, message, details = {}) {
     super(message);
-    Object.assign(this, { status, code, extra });
+    Object.assign(this, { status, code, details });
   }
 }
 

@@ -1,7 +1,13 @@
 import { z } from "zod";
 import { NAME_MAX_LENGTH } from "../../rules/profile.js";
 
-export const id = z.guid().toLowerCase();
+const NOBODYS_ID = "00000000-0000-0000-0000-000000000000";
+
+/** Ids are GUIDs. Any other text becomes one that nothing has, and so gets the answer that an unknown id gets. */
+export const id = z
+  .string()
+  .overwrite((text) => (z.regexes.guid.test(text) ? text.toLowerCase() : NOBODYS_ID))
+  .meta({ format: "uuid" });
 
 export const idParams = z.object({ id });
 

@@ -6,7 +6,7 @@ import { expectStatus } from "../support/apiClient.js";
 import { waitFor } from "../support/waitFor.js";
 
 /** Every live process, as `{ pid, parent, command }`. */
-export function liveProcesses() {
+function liveProcesses() {
   const table = execFileSync("ps", ["-Aww", "-o", "pid=,ppid=,stat=,args="], { encoding: "utf8", maxBuffer: 2 ** 26 });
   return [...table.matchAll(/^ *(\d+) +(\d+) +[^Z\s]\S* +(.*)$/gm)].map(([, pid, parent, command]) => ({
     pid: Number(pid),

@@ -85,10 +85,18 @@ function* spoiledPaths(path) {
   }
 }
 
+/** The call's path and body, with another id in the place of `id`. */
+function withId({ path, body }, id, other) {
+  const isJson = body !== undefined && !Buffer.isBuffer(body);
+  return { path: path.replace(id, other), body: isJson ? JSON.parse(JSON.stringify(body).replace(id, other)) : body };
+}
+
 function expectNoFault({ status, body }, what) {
   const about = `${status} ${JSON.stringify(body).slice(0, 200)} for ${JSON.stringify(what)?.slice(0, 200)}`;
   assert.ok(status < 500, about);
-  if (status >= 400) assert.ok(body.error.code && body.error.message.length > 10, about);
+  if (status < 400) return;
+  assert.deepEqual(Object.keys(body), ["error"], about);
+  assert.ok(body.error.code && body.error.message.length > 10, about);
 }
 
 test("every route has a case in routeCases.js, and a summary", () => {
@@ -131,8 +139,13 @@ for (const [route, { kind }] of Object.entries(ROUTE_CASES)) {
       assert.ok(owners.status < 300, `the case must work for its owner: ${JSON.stringify(owners.body)}`);
     });
 
-    test("answers bad input with a message, never a 500", async () => {
+    test("answers a malformed id as it does an unknown one, and other bad input with a message, never a 500", async () => {
       const { owner, call, as, method } = await prepare(route);
+      for (const id of JSON.stringify([call.path, call.body]).match(UUID) ?? []) {
+        const unknown = await as(owner, withId(call, id, randomUUID()));
+        const malformed = await as(owner, withId(call, id, "sample-1"));
+        assert.deepEqual([malformed.status, malformed.body.error], [unknown.status, unknown.body.error]);
+      }
       for (const path of spoiledPaths(call.path)) expectNoFault(await as(owner, { path }), path);
       if (call.body === undefined || Buffer.isBuffer(call.body)) return;
 

@@ -1,7 +1,9 @@
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { readKeyFrames } from "../coach/pdf/readKeyFrames.js";
 import { rethrowPlainly } from "../engine/errors.js";
 import { analyseClips, ClipRefusal, unfinishedAnalysis } from "../engine/index.js";
+import { localDay } from "../rules/calendarDays.js";
 import { VIEWS } from "../rules/measurementList.js";
 import { inLanguage, wording } from "../rules/wording.js";
 import { EXIT, oneLine } from "./ending.js";
@@ -32,19 +34,16 @@ async function writeWhole(path, content) {
 }
 
 async function withReport(analysis, { out, lang }) {
-  const [{ writeReport }, { reportPdf }, { lightFormat }] = await Promise.all([
+  const [{ writeReport }, { reportPdf }] = await Promise.all([
     import("../coach/report.js"),
     import("../coach/pdf/reportPdf.js"),
-    import("date-fns/lightFormat"),
   ]);
-  const date = lightFormat(new Date(), "yyyy-MM-dd");
+  const date = localDay(new Date());
   const report = writeReport({ measurements: analysis.measurements, lang, startDate: date });
   if (!report) return { analysis: inLanguage({ ...analysis, status: "failed", failCode: "nothing_to_score" }, lang) };
   const full = { ...analysis, ...report };
-  return {
-    analysis: full,
-    pdf: await reportPdf({ analysis: full, date, readImage: (url) => readFile(join(out, url)) }),
-  };
+  const images = await readKeyFrames(analysis, (url) => readFile(join(out, url)));
+  return { analysis: full, pdf: await reportPdf({ analysis: full, date, images }) };
 }
 
 async function save(out, { analysis, pdf }) {

@@ -1,12 +1,5 @@
-import { createRequire } from "node:module";
 import PdfKit from "pdfkit";
-
-const require = createRequire(import.meta.url);
-const fontFile = (weight) =>
-  require.resolve(`@expo-google-fonts/noto-sans-devanagari/${weight}/NotoSansDevanagari_${weight}.ttf`);
-
-/** One family holds both Latin and Devanagari, so a name in either prints in a report of any language. */
-const FONTS = { regular: fontFile("400Regular"), bold: fontFile("700Bold") };
+import { openFonts } from "./fonts.js";
 
 export const MARGIN = 44;
 export const WIDTH = 595.28 - 2 * MARGIN;
@@ -23,26 +16,28 @@ export const STYLES = {
   note: { font: "regular", size: 8.5, colour: COLOURS.soft },
 };
 
-const SCRIPT_CHANGE = /(?<=\p{sc=Latin}\P{L}?)(?=\p{sc=Devanagari})|(?<=\p{sc=Devanagari}\P{L}?)(?=\p{sc=Latin})/gu;
+const SCRIPT_CHANGE =
+  /(?<=\p{sc=Latin}[^\p{L}\s]?)(?=\p{sc=Devanagari})|(?<=\p{sc=Devanagari}[^\p{L}\s]?)(?=\p{sc=Latin})/gu;
 
 /**
  * The font has no ±, and pdfkit shapes each word in the script of its first letter, so a word that mixes the two scripts
  * is split with a space.
  */
-const printable = (text) => text.replaceAll("±", "+/-").replace(/\S+/gu, (word) => word.replace(SCRIPT_CHANGE, " "));
+const printable = (text) => text.replaceAll("±", "+/-").replace(SCRIPT_CHANGE, " ");
 
 /** An A4 document that is written from top to bottom, in rows that are never split across pages. */
 export function openSheet({ title, lang }) {
+  const fonts = openFonts();
   const doc = new PdfKit({
     size: "A4",
     margins: { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 14 },
-    font: FONTS.regular,
+    font: fonts.regular,
     bufferPages: true,
     lang,
     info: { Title: title },
   });
 
-  const applyStyle = ({ font, size, colour = COLOURS.ink }) => doc.font(FONTS[font]).fontSize(size).fillColor(colour);
+  const applyStyle = ({ font, size, colour = COLOURS.ink }) => doc.font(fonts[font]).fontSize(size).fillColor(colour);
   const heightOf = ({ width, lines }) =>
     lines.reduce((sum, [style, text]) => sum + applyStyle(style).heightOfString(printable(text), { width }), 0);
 
@@ -89,5 +84,5 @@ export function openSheet({ title, lang }) {
     return Buffer.concat(await doc.toArray());
   }
 
-  return { doc, need, row, block, heading, finish };
+  return { doc, fonts, need, row, block, heading, finish };
 }

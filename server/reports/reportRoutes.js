@@ -1,5 +1,6 @@
 import { buffer } from "node:stream/consumers";
 import { z } from "zod";
+import { readKeyFrames } from "../../coach/pdf/readKeyFrames.js";
 import { compareMeasurements, compareRefusal } from "../../rules/compare.js";
 import { inLanguage, wording } from "../../rules/wording.js";
 import { loadUser } from "../accounts/users.js";
@@ -12,6 +13,7 @@ import { limitRate } from "../http/rateLimit.js";
 import { userDay } from "../http/userDay.js";
 import { reserve } from "../ledger/ledger.js";
 import { withAdaptedPlan } from "./adaptedReport.js";
+import { openPdfThread } from "./pdfThread.js";
 import { reportOn } from "./reportOn.js";
 
 const UPGRADE = { summary: "Make a finished pose analysis a full one, at the full price", params: idParams };
@@ -49,6 +51,8 @@ async function upgrade(trx, userId, analysisId, today) {
 
 export async function reportRoutes(app, services) {
   const { db, storage } = services;
+  const pdfThread = openPdfThread();
+  app.addHook("onClose", pdfThread.close);
 
   app.post("/analyses/:id/upgrade", { schema: UPGRADE }, async (request) => {
     await db.transaction().execute((trx) => upgrade(trx, request.userId, request.params.id, userDay(request)));
@@ -62,14 +66,12 @@ export async function reportRoutes(app, services) {
     if (analysis.tier !== "full") throw new ApiError(403, "needs_full_analysis", "Only a full analysis has a PDF.");
     await limitRate(services, { name: "pdf", key: userId, max: 30, perSeconds: 60 });
 
-    // pdfkit is slow to load, so the server starts without it.
-    const { reportPdf } = await import("../../coach/pdf/reportPdf.js");
     const date = userDay(request, analysis.createdAt);
-    const pdf = await reportPdf({
+    const pdf = await pdfThread.make({
       analysis: { ...analysis.result, ...analysis.report },
       bowlerName: analysis.subjectName,
       date,
-      readImage: async (key) => buffer(await storage.read(key)),
+      images: await readKeyFrames(analysis.result, async (key) => buffer(await storage.read(key))),
     });
     return reply
       .type("application/pdf")

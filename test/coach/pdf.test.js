@@ -17,7 +17,12 @@ function pdfOf({ lang = "en", bowlerName, change = (analysis) => analysis }) {
     { view: "front", keyFrames: [] },
   ];
   const analysis = change({ clips, measurements, ...writeReport({ measurements, lang, startDate: "2027-01-06" }) });
-  return reportPdf({ analysis, bowlerName, date: "2027-01-06", readImage: async () => GREY_JPEG });
+  return reportPdf({
+    analysis,
+    bowlerName,
+    date: "2027-01-06",
+    images: new Map(MOMENTS.map((url) => [url, GREY_JPEG])),
+  });
 }
 
 const poppler = (tool, args, input) => execFileSync(tool, args, { input, encoding: "utf8" });
@@ -57,3 +62,40 @@ for (const lang of LANGUAGES) {
     assert.ok(rightEdges.reduce((a, b) => Math.max(a, b)) < 556);
   });
 }
+
+const fontsIn = (pdf) => poppler("pdffonts", ["-"], pdf).match(/(?<=\+NotoSans)[A-Za-z]+/g);
+
+test("a name prints in the font of its own script", async () => {
+  const names = {
+    Arabic: "بابر",
+    Bengali: "তামিম",
+    Gujarati: "જસપ્રીત",
+    Gurmukhi: "ਅਰਸ਼ਦੀਪ",
+    Kannada: "ಶ್ರೀನಾಥ್",
+    Malayalam: "സഞ്ജു",
+    Oriya: "ମହାନ୍ତି",
+    Sinhala: "ලසිත්",
+    Tamil: "முரளி",
+    Telugu: "వెంకట",
+  };
+  const pdf = await pdfOf({ bowlerName: Object.values(names).join(" ") });
+  assert.deepEqual(new Set(fontsIn(pdf)), new Set(["Devanagari", ...Object.keys(names)]));
+  assert.match(pdfText(pdf), /முரளி/);
+});
+
+test("an Urdu name runs from right to left", async () => {
+  const boxes = poppler("pdftotext", ["-bbox", "-l", "1", "-", "-"], await pdfOf({ bowlerName: "بابر اعظم" }));
+  const leftEdge = (letter) => Number(boxes.match(new RegExp(`xMin="([\\d.]+)"[^>]*>[^<]*${letter}`))[1]);
+  assert.ok(leftEdge("ب") > leftEdge("ظ"));
+});
+
+test("what no font holds is spelt in Latin letters, and emoji are left out", async () => {
+  const pdf = await pdfOf({ bowlerName: "Иван 👨‍👩‍👧 李明 🇮🇳 Nguyễn José 𝓥𝓲𝓻𝓪𝓽" });
+  assert.match(pdfText(pdf), /report Ivan LiMing Nguyen José Virat 6 January/);
+});
+
+test("a PDF is the same whatever was printed before it", async () => {
+  const first = pdfText(await pdfOf({ lang: "hi", bowlerName: "आशा" }));
+  await pdfOf({ lang: "hinglish", bowlerName: "Ångström औरंग" });
+  assert.equal(pdfText(await pdfOf({ lang: "hi", bowlerName: "आशा" })), first);
+});

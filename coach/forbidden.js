@@ -38,9 +38,13 @@ export function removeForbidden(text) {
 /** A copy of JSON data with `removeForbidden` applied to every string. */
 export function removeForbiddenDeep(data) {
   const seen = new Map();
-  return JSON.parse(JSON.stringify(data), (_key, value) => {
+  function filter(value) {
+    if (Array.isArray(value)) return value.map(filter);
+    if (value?.constructor === Object)
+      return Object.fromEntries(Object.entries(value).map(([key, each]) => [key, filter(each)]));
     if (typeof value !== "string") return value;
     if (!seen.has(value)) seen.set(value, removeForbidden(value));
     return seen.get(value);
-  });
+  }
+  return filter(data);
 }

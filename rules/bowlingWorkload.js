@@ -9,9 +9,14 @@ const DAYS_IN_A_ROW = 3;
 
 const involvesBowling = (session) => session.type === "bowling" || session.balls > 0;
 
-function jumpNote(sessions, today) {
+const earliestDay = (sessions, today) =>
+  sessions.reduce((first, session) => (dayOf(session) < first ? dayOf(session) : first), today);
+
+/** The first day whose sessions can change whether there is a note. */
+export const workloadStart = (today) => shiftDay(today, -6 - 7 * USUAL_WEEKS.most);
+
+function jumpNote(sessions, today, firstDay) {
   const recentStart = shiftDay(today, -6);
-  const firstDay = sessions.reduce((first, session) => (dayOf(session) < first ? dayOf(session) : first), today);
   // Weeks before the log began are unknown, not rest, so they stay out of the average.
   const weeks = Math.min(USUAL_WEEKS.most, Math.floor(daysBetween(firstDay, recentStart) / 7));
   if (weeks < USUAL_WEEKS.least) return null;
@@ -27,6 +32,9 @@ function daysInARowNote(sessions, today) {
   return days >= DAYS_IN_A_ROW ? { code: "days_in_a_row", days } : null;
 }
 
-/** Reasons to ease off: `{ code: "jump", balls, usual }` for the last seven days, `{ code: "days_in_a_row", days }`. */
-export const workloadNotes = (sessions, today) =>
-  [jumpNote(sessions, today), daysInARowNote(sessions, today)].filter(Boolean);
+/**
+ * Reasons to ease off: `{ code: "jump", balls, usual }` for the last seven days, `{ code: "days_in_a_row", days }`.
+ * With only the sessions since `workloadStart`, give the log's `firstDay` too.
+ */
+export const workloadNotes = (sessions, today, firstDay = earliestDay(sessions, today)) =>
+  [jumpNote(sessions, today, firstDay), daysInARowNote(sessions, today)].filter(Boolean);

@@ -13,8 +13,11 @@ function runEndingOn(last, days) {
  * The current streak in `days`, the `longest` there has been, and today's `state`: "done" when it has a session, "open"
  * when the streak will end without one, and "none" with no streak to keep.
  */
-export function streakSummary(sessions, today) {
-  const trained = new Set(Array.from(new Set(sessions.map(dayOf)), dayNumber));
+export const streakSummary = (sessions, today) => streakOver(new Set(sessions.map(dayOf)), today);
+
+/** `streakSummary`, from only the dates that have a session. */
+export function streakOver(dates, today) {
+  const trained = new Set(Array.from(dates, dayNumber));
   let longest = 0;
   for (const day of trained) {
     if (!trained.has(day + 1)) longest = Math.max(longest, runEndingOn(day, trained));

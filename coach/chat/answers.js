@@ -1,7 +1,7 @@
-import { shiftDay } from "../../rules/calendarDays.js";
 import { workloadNotes } from "../../rules/bowlingWorkload.js";
+import { shiftDay } from "../../rules/calendarDays.js";
 import { PLAN_WEEKS, planPosition } from "../../rules/planCalendar.js";
-import { streak, weekTotals } from "../../rules/trainingWeek.js";
+import { streakOver, weekTotals } from "../../rules/trainingWeek.js";
 import { DRILLS } from "../drills.js";
 import { describeDose } from "../plan/describe.js";
 
@@ -65,7 +65,7 @@ const orElse = (paragraphs, otherwise) => (paragraphs.length > 0 ? paragraphs : 
 const planDay = (key, daysAhead) =>
   fromPlan((plan, t, { today }) => {
     const date = shiftDay(today, daysAhead);
-    // The plan's first day is the server's date, which can be a day ahead of the bowler's.
+    // The plan may have been started in a time zone that is a day ahead.
     const { week, day } = planPosition(plan.startDate, date < plan.startDate ? plan.startDate : date);
     if (week > PLAN_WEEKS) return [t("chat.planOver")];
     const sessions = plan.sessions.filter((session) => session.week === week && session.day === day);
@@ -93,9 +93,9 @@ const planWeek = fromPlan((plan, t, { today, weekAsked }) => {
 
 function aboutLog({ log, today, words: { t } }) {
   if (!log) return [];
-  const { sessions, minutes, balls } = weekTotals(log, today);
-  const totals = t("chat.log", { sessions, minutes, balls, streak: streak(log, today) });
-  return workloadNotes(log, today).length > 0 ? [totals, t("chat.easeOff")] : [totals];
+  const { sessions, minutes, balls } = weekTotals(log.recent, today);
+  const totals = t("chat.log", { sessions, minutes, balls, streak: streakOver(log.days, today).days });
+  return workloadNotes(log.recent, today, log.days[0]).length > 0 ? [totals, t("chat.easeOff")] : [totals];
 }
 
 function aboutUnsupported({ measurements, words }) {

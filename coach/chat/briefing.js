@@ -27,23 +27,32 @@ function weekAsked(question, currentWeek) {
   return NEXT_WEEK.test(plain) ? currentWeek + 1 : currentWeek;
 }
 
-function planOf({ planned, planAdapts, log, today }, t) {
+function planOf({ planned, planLog, today }, t) {
   const { startDate } = planned.plan;
-  const weeks = planAdapts ? adaptWeeks({ startDate, log, today }) : undefined;
+  const weeks = planLog ? adaptWeeks({ startDate, log: planLog, today }) : undefined;
   return buildPlan({ gaps: gapTopics(planned.findings), startDate, weeks }, t);
 }
 
 /**
  * All that either coach may know. A stored report stays in its own language, so it is written afresh in that of the reply.
  *
- * `bowler` holds `measurements` (null with no analysis), `isFull`, `planned` (the stored report whose plan is being
- * followed, or null), `planAdapts`, `log` (null when it is not the asker's own) and `today`.
+ * @param bowler.measurements null with no analysis
+ * @param bowler.isFull whether that analysis has a report
+ * @param bowler.planned the stored report whose plan is being followed, or null
+ * @param bowler.planLog the sessions in that plan's `reviewedDays`, or null when it does not adapt
+ * @param bowler.log `{ recent, days }`: the sessions since `workloadStart`, and every date with a session, oldest first.
+ *   It is null when the log is not the asker's own.
+ * @param bowler.today the asker's date
  */
 export function brief(bowler, question, lang) {
   const { measurements, isFull, planned, log, today } = bowler;
   const words = coachWords(lang);
   return {
-    ...{ lang, words, measurements, log, today },
+    lang,
+    words,
+    measurements,
+    log,
+    today,
     report: isFull ? assess(measurements, words) : null,
     plan: planned && planOf(bowler, words.t),
     weekAsked: (currentWeek) => weekAsked(question, currentWeek),

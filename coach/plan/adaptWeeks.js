@@ -1,4 +1,4 @@
-import { dayOf } from "../../rules/calendarDays.js";
+import { dayOf, shiftDay } from "../../rules/calendarDays.js";
 import { planPosition } from "../../rules/planCalendar.js";
 import { PEAK_LEVEL, STANDARD_WEEKS } from "./buildPlan.js";
 
@@ -22,6 +22,12 @@ function review(sessions, isOver) {
   if (work.length >= PLENTY_OF_SESSIONS && effort <= EASY_EFFORT) return "easy";
   return null;
 }
+
+/** The part of the log that a plan follows: the first week is given, and the last is always light. */
+export const reviewedDays = (startDate) => ({
+  fromDay: startDate,
+  beforeDay: shiftDay(startDate, 7 * (STANDARD_WEEKS.length - 2)),
+});
 
 const LEVEL_STEP = { manyBalls: -1, hard: -1, missed: 0, easy: 1 };
 

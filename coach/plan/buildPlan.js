@@ -99,8 +99,19 @@ function buildWeek(week, load, gaps, t) {
   );
 }
 
+/** A plan says the same few dozen things 500 times, and looking each up is most of the work of building it. */
+function remembering(t) {
+  const said = new Map();
+  return (key, params) => {
+    const asked = key + JSON.stringify(params);
+    if (!said.has(asked)) said.set(asked, t(key, params));
+    return said.get(asked);
+  };
+}
+
 /** Four weeks around `gaps` (category ids, most important first). Day 1 of week 1 is `startDate`. */
-export function buildPlan({ gaps, startDate, weeks = STANDARD_WEEKS }, t) {
+export function buildPlan({ gaps, startDate, weeks = STANDARD_WEEKS }, translate) {
+  const t = remembering(translate);
   return {
     startDate,
     nutrition: t("plan.nutrition"),

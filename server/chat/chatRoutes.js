@@ -5,25 +5,25 @@ import { chatMessagesLeft, LONGEST_QUESTION } from "../../rules/chat.js";
 import { FREE_CHAT_MESSAGES } from "../../rules/payment.js";
 import { loadUser, lockUser } from "../accounts/users.js";
 import { findAnalysis } from "../analyses/access.js";
-import { ApiError } from "../http/errors.js";
+import { ApiError, notFound } from "../http/errors.js";
 import { id } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { userDay } from "../http/userDay.js";
 import { bowlerFacts } from "./bowlerFacts.js";
 import { modelAsker } from "./modelServer.js";
-import { findThread, latestMessages, replyTo, storeExchange } from "./threads.js";
+import { findThread, latestMessages, replyTo, storeExchange, threadIdSchema } from "./threads.js";
 
 const MESSAGES_SHOWN = 200;
 const MESSAGES_REMEMBERED = 8;
 
-const which = { threadId: id.nullish(), analysisId: id.nullish() };
+const which = { threadId: threadIdSchema.nullish(), analysisId: id.nullish() };
 
 const HISTORY = {
   summary: `A thread's last ${MESSAGES_SHOWN} messages, oldest first. With neither id, the general thread`,
   querystring: z.object(which),
 };
 const ASK = {
-  summary: "Ask the coach. With neither id, the message goes in the general thread",
+  summary: "Ask the coach. With neither id, the message goes in the general thread. A new threadId starts a thread",
   headers: z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() }),
   body: z.object({
     ...which,
@@ -50,10 +50,10 @@ function requireAllowance(user) {
 }
 
 /** Counts and stores a reply in one step, so a reply is counted exactly when it can be read. */
-async function deliver(trx, userId, { analysisId }, exchange) {
+async function deliver(trx, { userId, threadId, analysisId }, exchange) {
   if (analysisId) await findAnalysis(trx, userId, analysisId, { lock: true });
   const user = await lockUser(trx, userId);
-  const thread = await findThread(trx, userId, { analysisId });
+  const thread = await findThread(trx, userId, { threadId, analysisId });
   const earlier = await replyTo(trx, thread, exchange.requestKey);
   if (earlier) return earlier;
 
@@ -65,7 +65,7 @@ async function deliver(trx, userId, { analysisId }, exchange) {
       .where("id", "=", userId)
       .execute();
   }
-  return storeExchange(trx, userId, thread, exchange);
+  return storeExchange(trx, thread, exchange);
 }
 
 export async function chatRoutes(app, services) {
@@ -73,8 +73,9 @@ export async function chatRoutes(app, services) {
 
   app.get("/chat", { schema: HISTORY }, async ({ userId, query }) => {
     const thread = await findThread(db, userId, query);
+    if (query.threadId && !thread.id) throw notFound("thread");
     if (thread.analysisId) await findAnalysis(db, userId, thread.analysisId);
-    return { threadId: thread.id, messages: await latestMessages(db, thread, MESSAGES_SHOWN) };
+    return { threadId: thread.threadId, messages: await latestMessages(db, thread, MESSAGES_SHOWN) };
   });
 
   app.post("/chat", { schema: ASK }, async ({ userId, body, headers }) => {
@@ -96,6 +97,6 @@ export async function chatRoutes(app, services) {
       history,
       askModel: modelAsker(services),
     });
-    return db.transaction().execute((trx) => deliver(trx, userId, thread, { question, answer, requestKey }));
+    return db.transaction().execute((trx) => deliver(trx, thread, { question, answer, requestKey }));
   });
 }

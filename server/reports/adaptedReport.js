@@ -1,3 +1,4 @@
+import { reviewedDays } from "../../coach/plan/adaptWeeks.js";
 import { adaptReport } from "../../coach/report.js";
 import { loadUser } from "../accounts/users.js";
 import { listSessions } from "../training/sessionStore.js";
@@ -9,6 +10,6 @@ import { listSessions } from "../training/sessionStore.js";
 export async function withAdaptedPlan(db, userId, row, today) {
   if (row.status !== "done" || !row.report || row.subjectUserId !== userId) return row;
   if (!(await loadUser(db, userId)).entitlement.proActive) return row;
-  const log = await listSessions(db, userId, { fromDay: row.report.plan.startDate });
+  const log = await listSessions(db, userId, reviewedDays(row.report.plan.startDate));
   return { ...row, report: adaptReport(row.report, { log, today }) };
 }

@@ -13,7 +13,7 @@ import { BRACED, COLLAPSING, measured } from "../support/deliveries.js";
 
 const today = "2027-01-06";
 const measurements = measured(COLLAPSING);
-const NEW = { measurements: null, isFull: false, planned: null, planAdapts: false, log: [], today };
+const NEW = { measurements: null, isFull: false, planned: null, planLog: null, log: { recent: [], days: [] }, today };
 const POSE = { ...NEW, measurements };
 const FULL = { ...POSE, isFull: true, planned: writeReport({ measurements, lang: "hi", startDate: today }) };
 

@@ -2,10 +2,10 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { DRILLS_FOR_GAP } from "../../coach/drills.js";
-import { adaptWeeks } from "../../coach/plan/adaptWeeks.js";
+import { adaptWeeks, reviewedDays } from "../../coach/plan/adaptWeeks.js";
 import { buildPlan } from "../../coach/plan/buildPlan.js";
 import { coachWords } from "../../coach/say.js";
-import { shiftDay } from "../../rules/calendarDays.js";
+import { dayOf, shiftDay } from "../../rules/calendarDays.js";
 import { SESSION_TYPES } from "../../rules/trainingSession.js";
 
 const { t } = coachWords("en");
@@ -13,7 +13,10 @@ const startDate = "2027-01-06";
 
 const logged = (day, fields) => ({
   startedAt: `${shiftDay(startDate, day)}T18:00:00+05:30`,
-  ...{ type: "gym", balls: 0, effort: 6, ...fields },
+  type: "gym",
+  balls: 0,
+  effort: 6,
+  ...fields,
 });
 const weekOf = (week, fields) => [0, 1, 2, 3, 4, 5].map((day) => logged(7 * (week - 1) + day, fields));
 const planOn = (day, log, gaps = ["front_leg"]) =>
@@ -42,11 +45,11 @@ test("whatever the gaps and the log, every gap is trained each week, within the 
   });
   const anyLog = fc.array(fc.tuple(fc.integer({ min: -3, max: 35 }), anySession), { size: "medium" });
   const property = fc.property(anyGaps, anyLog, fc.nat(35), (gaps, log, today) => {
-    const plan = planOn(
-      today,
-      log.map((entry) => logged(...entry)),
-      gaps,
-    );
+    const sessions = log.map((entry) => logged(...entry));
+    const plan = planOn(today, sessions, gaps);
+    const { fromDay, beforeDay } = reviewedDays(startDate);
+    const reviewed = sessions.filter((session) => dayOf(session) >= fromDay && dayOf(session) < beforeDay);
+    assert.deepEqual(planOn(today, reviewed, gaps).weeks, plan.weeks);
     assert.equal(new Set(plan.sessions.map(({ id }) => id)).size, 4 * 7 * 2);
 
     const bowling = plan.sessions.filter((session) => session.balls > 0);

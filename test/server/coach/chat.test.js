@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
+import { shiftDay } from "../../../rules/calendarDays.js";
 import { makeAcademy } from "../../support/academy.js";
 import { COLLAPSING } from "../../support/deliveries.js";
 import { sideClip } from "../../support/standInEngine.js";
@@ -90,4 +91,38 @@ test("an academy's owner can ask about a member's analysis, but not their log or
 
   await owner.delete(`/workspaces/${workspaceId}/members/${member.id}`);
   assert.equal((await owner.get(`/chat?analysisId=${analysisId}`)).status, 404);
+});
+
+test("a caller may start a thread under an id of its own", async () => {
+  const [bowler, other] = [await server.signIn(), await server.signIn()];
+  const { id: analysisId } = await bowler.analyse();
+  const guid = crypto.randomUUID();
+  for (const threadId of ["nets / 1", guid]) {
+    assert.equal((await bowler.get(`/chat?${new URLSearchParams({ threadId })}`)).status, 404);
+    const replies = await Promise.all([1, 2].map(() => ask(bowler, "hello", { threadId, analysisId })));
+    for (const { body } of replies) assert.deepEqual([body.threadId, body.analysisId], [threadId, analysisId]);
+    const { body } = await bowler.get(`/chat?${new URLSearchParams({ threadId })}`);
+    assert.deepEqual([body.threadId, body.messages.length], [threadId, 4]);
+  }
+  assert.deepEqual((await bowler.get(`/chat?analysisId=${analysisId}`)).body.messages, []);
+
+  assert.equal((await ask(other, "hello", { threadId: guid.toUpperCase() })).status, 404);
+  assert.equal((await ask(other, "hello", { threadId: "nets / 1" })).body.analysisId, null);
+  assert.equal((await other.get("/chat?threadId=nets / 1")).body.messages.length, 2);
+});
+
+test("the coach knows a long streak, and a jump in bowling after a long rest", async () => {
+  const today = "2025-03-05";
+  async function askWithLog(daysAgo, fields) {
+    const bowler = await server.signIn();
+    for (const days of daysAgo) {
+      const session = sessionOn(shiftDay(today, -days), fields);
+      await bowler.put(`/training-sessions/${session.id}`, session);
+    }
+    return answer(bowler, "what is my streak", { today });
+  }
+  const fortyDays = Array.from({ length: 40 }, (_, days) => days);
+  assert.match(await askWithLog(fortyDays, { type: "gym", balls: 0 }), /sessions 3,.*streak: 40\.$/);
+  assert.match(await askWithLog([0, 100], { balls: 60 }), /a lot of bowling lately/);
+  assert.doesNotMatch(await askWithLog([0], { balls: 60 }), /a lot of bowling lately/);
 });

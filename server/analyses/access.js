@@ -5,8 +5,6 @@ export function visibleAnalyses(db, userId) {
   const owned = db.selectFrom("workspaces").select("workspaces.id").where("ownerId", "=", userId);
   return db
     .selectFrom("analyses")
-    .innerJoin("users as subject", "subject.id", "analyses.subjectUserId")
-    .select("subject.displayName as subjectName")
     .where((eb) =>
       eb.or([
         eb("analyses.subjectUserId", "=", userId),
@@ -16,15 +14,19 @@ export function visibleAnalyses(db, userId) {
     );
 }
 
+export const subjectName = ({ selectFrom }) =>
+  selectFrom("users").select("displayName").whereRef("users.id", "=", "analyses.subjectUserId").as("subjectName");
+
 /** Of those who see an analysis, its bowler and whoever submitted it may change it. */
 export const canChange = (analysis, userId) => [analysis.subjectUserId, analysis.submitterId].includes(userId);
 
 /** The analysis's row with `subjectName`, or a 404. `lock` holds the row until the transaction ends. */
 export async function findAnalysis(db, userId, id, { lock = false } = {}) {
   const analysis = await visibleAnalyses(db, userId)
-    .selectAll("analyses")
+    .selectAll()
+    .select(subjectName)
     .where("analyses.id", "=", id)
-    .$if(lock, (query) => query.forUpdate("analyses"))
+    .$if(lock, (query) => query.forUpdate())
     .executeTakeFirst();
   if (!analysis) throw notFound("analysis");
   return analysis;

@@ -6,10 +6,11 @@ import { ApiError, refused } from "../http/errors.js";
 import { id, idParams } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { userDay } from "../http/userDay.js";
-import { lockOwnAnalysis, visibleAnalyses } from "./access.js";
+import { lockOwnAnalysis } from "./access.js";
 import { createAnalysis, deleteAnalysis, failAnalysis, retryAnalysis } from "./lifecycle.js";
+import { listAnalyses } from "./listAnalyses.js";
 import { mediaLinks } from "./mediaLinks.js";
-import { showAnalysis, SUMMARY_COLUMNS, summaryOf } from "./present.js";
+import { showAnalysis, summaryOf } from "./present.js";
 
 const CREATE = {
   summary: "Make an analysis and reserve what pays for it",
@@ -67,20 +68,9 @@ export async function analysisRoutes(app, services) {
   });
 
   app.get("/analyses", { schema: LIST }, async (request) => {
-    const { workspaceId, subjectUserId, before, limit } = request.query;
-    const rows = await visibleAnalyses(db, request.userId)
-      .select([...SUMMARY_COLUMNS, "serial"])
-      .$if(workspaceId !== undefined, (query) => query.where("workspaceId", "=", workspaceId))
-      .$if(subjectUserId !== undefined, (query) => query.where("subjectUserId", "=", subjectUserId))
-      .$if(before !== undefined, (query) => query.where("serial", "<", before))
-      .orderBy("serial", "desc")
-      .limit(limit + 1)
-      .execute();
+    const { rows, next } = await listAnalyses(db, request.userId, request.query);
     const links = mediaLinks(services, request);
-    return {
-      analyses: rows.slice(0, limit).map((row) => summaryOf(row, request.userId, links)),
-      next: rows.length > limit ? String(rows[limit - 1].serial) : null,
-    };
+    return { analyses: rows.map((row) => summaryOf(row, request.userId, links)), next };
   });
 
   app.get("/analyses/:id", one("An analysis"), (request) => showAnalysis(services, request, request.params.id));

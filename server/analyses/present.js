@@ -6,7 +6,8 @@ import { mapUrls } from "./files.js";
 import { clipsOf } from "./lifecycle.js";
 import { mediaLinks } from "./mediaLinks.js";
 
-const PLAIN_FIELDS = [
+/** The columns that `summaryOf` reads, which leave out the large ones. */
+export const SUMMARY_COLUMNS = [
   "id",
   "workspaceId",
   "subjectUserId",
@@ -17,17 +18,12 @@ const PLAIN_FIELDS = [
   "reportLang",
   "failCode",
   "createdAt",
-];
-
-/** The columns that `summaryOf` reads, which leave out the large ones. */
-export const SUMMARY_COLUMNS = [
-  ...PLAIN_FIELDS,
   "submitterId",
   "failParams",
   "thumbnailKey",
   "actionScore",
   "scoredCategories",
-].map((column) => `analyses.${column}`);
+];
 
 const hasReport = ({ status, tier }) => status === "done" && tier === "full";
 
@@ -35,7 +31,16 @@ const reasonFor = (code, params, lang) => (code ? wording(lang).reason(code, par
 
 export function summaryOf(row, userId, links) {
   return {
-    ...Object.fromEntries(PLAIN_FIELDS.map((field) => [field, row[field]])),
+    id: row.id,
+    workspaceId: row.workspaceId,
+    subjectUserId: row.subjectUserId,
+    tier: row.tier,
+    status: row.status,
+    progress: row.progress,
+    paidBy: row.paidBy,
+    reportLang: row.reportLang,
+    failCode: row.failCode,
+    createdAt: row.createdAt,
     sample: false,
     subjectName: row.subjectName,
     canChange: canChange(row, userId),

@@ -1,14 +1,21 @@
 import { sql } from "kysely";
 import { replacesStored, sessionSchema } from "../../rules/trainingSession.js";
 import { lockUser } from "../accounts/users.js";
+import { readLongList } from "../database/longList.js";
 import { notFound } from "../http/errors.js";
 
-const ERASED = Object.fromEntries(Object.keys(sessionSchema.shape).map((field) => [field, null]));
+const FIELDS = Object.keys(sessionSchema.shape);
+const COLUMNS = ["id", "userId", ...FIELDS, "revision", "deleted"];
+const ERASED = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
 const rowsOf = (db, userId) => db.selectFrom("trainingSessions").where("userId", "=", userId);
 
-const present = ({ revision, deleted, ...session }) =>
-  deleted ? { id: session.id, deleted } : { ...session, syncState: "synced" };
+function present(row) {
+  if (row.deleted) return { id: row.id, deleted: true };
+  const session = { id: row.id, userId: row.userId, syncState: "synced" };
+  for (const field of FIELDS) session[field] = row[field];
+  return session;
+}
 
 /** Holds the user's other writes back until the transaction ends, so that revisions become visible in order. */
 async function lockSession(trx, userId, id) {
@@ -50,15 +57,14 @@ export const deleteSession = (db, userId, id) =>
 
 /** A user's sessions, newest first: all of them, or those that started from `fromDay` and before `beforeDay`. */
 export async function listSessions(db, userId, { fromDay = "", beforeDay } = {}) {
-  const rows = await rowsOf(db, userId)
+  const sessions = rowsOf(db, userId)
     .where("deleted", "=", false)
     .where("startedAt", ">=", fromDay)
     .$if(beforeDay !== undefined, (query) => query.where("startedAt", "<", beforeDay))
     .orderBy("startedAt", "desc")
     .orderBy("id", "desc")
-    .selectAll()
-    .execute();
-  return rows.map(present);
+    .selectAll();
+  return (await readLongList(db, sessions, COLUMNS)).map(present);
 }
 
 /** Every date on which the user logged a session, oldest first. */
@@ -72,12 +78,12 @@ export async function listTrainingDays(db, userId) {
 
 /** What was saved or deleted after the cursor `since`, oldest change first. */
 export async function listChanges(db, userId, { since, limit }) {
-  const rows = await rowsOf(db, userId)
+  const changes = rowsOf(db, userId)
     .where("revision", ">", since)
     .orderBy("revision")
     .limit(limit + 1)
-    .selectAll()
-    .execute();
+    .selectAll();
+  const rows = await readLongList(db, changes, COLUMNS);
   const page = rows.slice(0, limit);
   return { sessions: page.map(present), cursor: page.at(-1)?.revision ?? since, more: rows.length > limit };
 }

@@ -1,3 +1,7 @@
+import { readLongList } from "../database/longList.js";
+
+const MEMBER_COLUMNS = ["id", "workspaceId", "userId", "role", "status", "invitedEmail", "displayName"];
+
 const withOwner = (db) =>
   db
     .selectFrom("memberships as m")
@@ -12,11 +16,11 @@ const rosters = (db, ownerId) =>
     .selectFrom("memberships as m")
     .innerJoin("workspaces as w", "w.id", "m.workspaceId")
     .leftJoin("users as u", "u.id", "m.userId")
-    .select(["m.id", "m.workspaceId", "m.userId", "m.role", "m.status", "m.invitedEmail", "u.displayName"])
+    .selectAll("m")
+    .select("u.displayName")
     .where("w.ownerId", "=", ownerId)
     .where("m.role", "=", "member")
-    .orderBy("m.createdAt")
-    .execute();
+    .orderBy("m.createdAt");
 
 /** A user's workspaces, Personal first, and the academies they are invited to. Only an owner is told the members. */
 export async function listWorkspaces(db, user) {
@@ -27,7 +31,7 @@ export async function listWorkspaces(db, user) {
       .where("m.invitedEmail", "=", user.email)
       .where("m.status", "=", "invited")
       .execute(),
-    rosters(db, user.id),
+    readLongList(db, rosters(db, user.id), MEMBER_COLUMNS),
   ]);
   const workspaces = joined.map((workspace) => ({
     ...workspace,

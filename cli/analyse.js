@@ -1,8 +1,9 @@
-import { Command, InvalidArgumentError, Option } from "commander";
+import { Command } from "commander";
 import { CLIP_LIMITS, isCaptureRate } from "../rules/clipLimits.js";
 import { ARMS } from "../rules/profile.js";
 import { LANGUAGES } from "../rules/wording.js";
 import { untilStopped } from "./ending.js";
+import { choiceOption, numberReader, readPath } from "./typedOptions.js";
 
 const HELP_FOOTER = `
 Example:
@@ -13,19 +14,13 @@ Exit status:
   1  nothing could be measured; analysis.json says why
   2  a bad option, or a file outside the clip rules`;
 
-const collect = (path, earlier = []) => [...earlier, path];
+const LANGUAGE_NAMES = { english: "en", hindi: "hi" };
 
-function parseCaptureRate(text) {
-  const fps = Number(text.replace(/\s*fps$/i, ""));
-  if (!isCaptureRate(fps))
-    throw new InvalidArgumentError(`Give a number from 1 to ${CLIP_LIMITS.maxFps}, such as 240.`);
-  return fps;
-}
+const collect = (path, earlier = []) => [...earlier, readPath(path)];
 
-function parseFolder(path) {
-  if (!path.trim()) throw new InvalidArgumentError("Name a folder.");
-  return path;
-}
+const readCaptureRate = numberReader(isCaptureRate, `Give a number from 1 to ${CLIP_LIMITS.maxFps}, such as 240.`, [
+  "fps",
+]);
 
 export const analyseCommand = new Command("analyse")
   .alias("analyze")
@@ -33,12 +28,12 @@ export const analyseCommand = new Command("analyse")
   .option("--side <file>", "a side-on clip; give it twice for one from each side", collect)
   .option("--front <file>", "a front-on clip", collect)
   .option("--back <file>", "a back-on clip", collect)
-  .requiredOption("--out <dir>", "where to write analysis.json, the overlays and the key frames", parseFolder)
-  .addOption(new Option("--arm <arm>", "the bowling arm; what the clip shows comes first").choices(ARMS))
-  .option("--capture-fps <n>", "frames per real second, for a clip that was slowed on export", parseCaptureRate)
+  .requiredOption("--out <dir>", "where to write analysis.json, the overlays and the key frames", readPath)
+  .addOption(choiceOption("--arm <arm>", "the bowling arm; what the clip shows comes first", ARMS))
+  .option("--capture-fps <n>", "frames per real second, for a clip that was slowed on export", readCaptureRate)
   .option("--allow-low-fps", `accept video under ${CLIP_LIMITS.minFps} fps, with rougher timings`)
   .option("--full", "add the report, the plan and report.pdf")
-  .addOption(new Option("--lang <lang>", "the language of the results").choices(LANGUAGES).default("en"))
+  .addOption(choiceOption("--lang <lang>", "the language of the results", LANGUAGES, LANGUAGE_NAMES).default("en"))
   .addHelpText("after", HELP_FOOTER)
   .action(async (options) => {
     const { runAnalysis } = await import("./runAnalysis.js");

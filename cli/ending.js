@@ -2,8 +2,11 @@ export const EXIT = { done: 0, failed: 1, refused: 2 };
 
 export const STOP_SIGNALS = ["SIGINT", "SIGTERM", "SIGHUP"];
 
-/** A message for standard error. A file's name may hold line breaks or terminal codes, which become spaces. */
-export const oneLine = (text) => `bowling: ${text.trim().replace(/\p{Cc}+/gu, " ")}\n`;
+/** A file's name may hold line breaks or terminal codes, which become spaces. */
+export const printable = (text) => text.replace(/\p{Cc}+/gu, " ");
+
+/** A message for standard error. */
+export const oneLine = (text) => `bowling: ${printable(text.trim())}\n`;
 
 /**
  * Runs `work(signal)`. Ctrl-C or a kill aborts the signal, and once the work has cleaned up, this process ends by that

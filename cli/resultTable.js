@@ -1,5 +1,6 @@
 import { styleText } from "node:util";
 import { GROUP_COLOURS, MEASUREMENTS } from "../rules/measurementList.js";
+import { printable } from "./ending.js";
 
 const VALUE_WIDTH = 24;
 const WIDEST = 110;
@@ -20,11 +21,12 @@ function wrap(text, width) {
 function clipLines(clip, path, { words, style, width }) {
   const facts = clip.fps ? ` · ${clip.fps} fps · ${(clip.durationMs / 1000).toFixed(1)} s` : "";
   const moments = clip.events.map(({ type, frameIndex, timeMs }) => {
-    return `  ${pad(words.moment(type), VALUE_WIDTH)}${words.command("at", { frameIndex, time: words.value(timeMs, "ms") })}`;
+    const when = words.command("at", { frameIndex, time: words.value(timeMs, "ms") });
+    return `  ${pad(words.moment(type), VALUE_WIDTH)}${when}`;
   });
   const warnings = [clip.problem, ...clip.notices].filter(Boolean).flatMap(({ message }) => wrap(message, width - 2));
   return [
-    `${style("bold", words.view(clip.view))}  ${path.replace(/\p{Cc}/gu, " ")}${facts}`,
+    `${style("bold", words.view(clip.view))}  ${printable(path)}${facts}`,
     ...moments,
     ...warnings.map((line) => `  ${style("yellow", line)}`),
     "",
@@ -66,6 +68,6 @@ export function resultTable(analysis, { paths, out, words, stream }) {
     ...clips.flatMap((clip, index) => clipLines(clip, paths[index], page)),
     ...(measured ? Object.keys(GROUP_COLOURS).flatMap((group) => groupLines(group, measurements, page)) : []),
     ...(scorecard ? scoreLines(analysis, page) : []),
-    `${words.command("saved", { out })}\n`,
+    `${words.command("saved", { out: printable(out) })}\n`,
   ].join("\n");
 }

@@ -1,14 +1,15 @@
+import { latinDigits } from "../rules/typedNumber.js";
+
 /**
  * Text as the coach's patterns and search expect it: lower case, one space between words, and without the differences
  * that do not change a word (accents, nukta, the two nasal marks, digit script, Markdown, hyphens, invisible characters).
  */
 export const plainText = (text) =>
-  text
+  latinDigits(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(/[\u0300-\u036f]|\u093c|\p{Cf}|[*`~'’]/gu, "")
     .replace(/\u0901/g, "\u0902")
-    .replace(/[०-९]/g, (digit) => String(digit.codePointAt(0) - 0x966))
     .replace(/[\s_\p{Pd}]+/gu, " ")
     .trim();
 

@@ -16,7 +16,7 @@ test("numbers are read as people type them", () => {
   for (const balls of [...typings, "\u00a036\u200b", "36 Balls", "३६ गेंदें"]) {
     assert.equal(read({ balls }).session?.balls, 36, balls);
   }
-  for (const minutes of ["20.5", "20,5", "२०.५ मिनट", "20.5min"]) {
+  for (const minutes of ["20.5", "20,5", "२०.५ मिनट", "20.5min", "20.5 Mins.", "۲۰٫۵"]) {
     assert.equal(read({ minutes }).session?.durationSec, 1230, minutes);
   }
   assert.equal(read({ balls: " " }).session.balls, 0);

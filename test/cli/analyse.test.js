@@ -1,5 +1,5 @@
 import assert from "node:assert/strict";
-import { cpSync, existsSync, readdirSync, readFileSync } from "node:fs";
+import { cpSync, existsSync, readdirSync, readFileSync, statSync, truncateSync } from "node:fs";
 import { join } from "node:path";
 import { PassThrough } from "node:stream";
 import { test } from "node:test";
@@ -9,9 +9,9 @@ import { MEASUREMENTS, MOMENTS } from "../../rules/measurementList.js";
 import { WORDS } from "../../rules/wording.js";
 import { assertNear } from "../support/assertNear.js";
 import { analyseInto, rowsByCode } from "../support/command.js";
-import { scratchFolder, SMALL_DELIVERY } from "../support/phoneFiles.js";
+import { captureTag, HEVC, scratchFolder, setDisplayMatrix, SMALL_DELIVERY } from "../support/phoneFiles.js";
 
-const { at } = scratchFolder();
+const { folder, at, make } = scratchFolder();
 const side = await drawClip(SMALL_DELIVERY);
 const front = await drawClip({ ...SMALL_DELIVERY, view: "front" });
 const nobody = await drawClip({ ...SMALL_DELIVERY, action: "nobody" });
@@ -87,6 +87,29 @@ test("--full adds the score, the plan and the PDF", () => {
   assert.ok(stdout.includes(`${analysis.actionScore} / 100`));
   assert.equal(readFileSync(join(out, "report.pdf")).subarray(0, 5).toString(), "%PDF-");
   assert.deepEqual(readdirSync(out).sort(), ["analysis.json", "front", "report.pdf", "side", "side-2"]);
+});
+
+// test/engine/video/ takes each kind of trouble alone, as far as its decoded frames.
+test("a file with every kind of trouble measures as the clean clip does", async () => {
+  const name = `-मेरी "गेंद" 1.MOV`;
+  const slowedAndHeld = "setpts=N/30/TB,fps=30,tpad=stop_mode=clone:stop=144";
+  const filters = `${slowedAndHeld},select='mod(n,7)-3',hflip,scale=1280:720,transpose=cclock`;
+  const encoding = [HEVC, "-pix_fmt", "yuv420p10le", "-x265-params", "log-level=none:keyint=1"];
+  const header = [captureTag(120), "-movflags", "use_metadata_tags+faststart"];
+  await make(name, "-i", side.path, "-vf", filters, "-fps_mode", "passthrough", encoding, header);
+  await setDisplayMatrix(at(name), [0, 1, -1, 0]);
+  truncateSync(at(name), Math.round(statSync(at(name)).size * 0.55));
+
+  const awkward = await analyseInto(at("awkward"), ["--side", name], { cwd: folder });
+  assert.deepEqual([awkward.status, awkward.stderr], [0, ""]);
+  const [{ fps, fpsSource, width, notices, events }] = awkward.analysis.clips;
+  assert.deepEqual([fps, fpsSource, width, notices.map(({ code }) => code)], [120, "tag", 1280, ["cut_off"]]);
+  analysis.clips[1].events.forEach(({ type, timeMs }, index) => assertNear(events[index]?.timeMs, timeMs, 25, type));
+  // Not the arm: it turns more than 10° between frames, so its angle is only as good as the frame that is chosen.
+  const compared = /^(front_knee_(ffc|release)|trunk_forward_(ffc|release)|front_leg_plant|\w+_to_\w+_time)$/;
+  for (const { code, value, unit } of analysis.measurements.filter((row) => compared.test(row.code))) {
+    assertNear(rowsByCode(awkward.analysis)[code].value, value, { deg: 5, ms: 25 }[unit], code);
+  }
 });
 
 test("with nothing measured it fails with the reason, and an earlier run's pictures and report go", async () => {

@@ -35,6 +35,13 @@ module.exports = defineConfig([
     // These guard the app bundler's inlining of settings. Node reads the real environment.
     rules: { "expo/no-env-var-destructuring": "off", "expo/no-dynamic-env-var": "off" },
   },
+  // An installed package has only its `dependencies`.
+  {
+    files: ["{rules,engine,coach,server,cli}/**/*.js"],
+    rules: {
+      "import/no-extraneous-dependencies": ["error", { devDependencies: false, packageDir: __dirname }],
+    },
+  },
   // fast-check is meant to be used through its default export.
   { files: ["test/**/*.js"], rules: { "import/no-named-as-default-member": "off" } },
   { files: ["test/app/**/*.js"], languageOptions: { globals: globals.jest } },

@@ -34,7 +34,7 @@ export const isCaptureRate = (fps) => Number.isFinite(fps) && fps >= 1 && fps <=
  * How fast a clip was filmed: from its timestamps, else its capture-rate tag, else what the user says.
  * `timeScale` turns played time into real time.
  */
-export function captureRate({ playedFps, taggedFps, statedFps }) {
+function captureRate({ playedFps, taggedFps, statedFps }) {
   const slowed = (rate, fpsSource) => ({ fps: nominalFps(rate), fpsSource, timeScale: playedFps / rate });
   if (nominalFps(playedFps) < SURELY_REAL_TIME_FPS) {
     if (taggedFps > 0 && differs(taggedFps, playedFps)) return slowed(taggedFps, "tag");

@@ -19,8 +19,7 @@ export const startTimer = ({ id, type, plan = null }, now) => ({
 
 export const isRunning = (timer) => timer.runningSince !== null;
 
-export const elapsedMs = (timer, now) =>
-  timer.bankedMs + (isRunning(timer) ? Math.max(0, now - timer.runningSince) : 0);
+const elapsedMs = (timer, now) => timer.bankedMs + (isRunning(timer) ? Math.max(0, now - timer.runningSince) : 0);
 
 export const elapsedSec = (timer, now) => Math.floor(elapsedMs(timer, now) / 1000);
 

@@ -6,13 +6,19 @@ import hinglish from "./words/hinglish.js";
 export const WORDS = { en, hi, hinglish };
 export const LANGUAGES = Object.keys(WORDS);
 
-const i18n = createInstance();
-i18n.init({
-  resources: Object.fromEntries(LANGUAGES.map((lang) => [lang, { translation: WORDS[lang] }])),
-  fallbackLng: "en",
-  initAsync: false,
-  interpolation: { escapeValue: false },
-});
+/** An i18next instance for words by language. They are never put into HTML, so nothing is escaped. */
+export function translatorFor(words) {
+  const instance = createInstance();
+  instance.init({
+    resources: Object.fromEntries(LANGUAGES.map((lang) => [lang, { translation: words[lang] }])),
+    fallbackLng: "en",
+    initAsync: false,
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+const i18n = translatorFor(WORDS);
 
 /** The words for everything that the engine reports by code, in one language. */
 export function wording(lang = "en") {

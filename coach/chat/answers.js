@@ -135,7 +135,7 @@ const ANSWERS = {
     orElse(ofKind(report, "strength").slice(0, 4).map(titled), t("report.noStrengths")),
   ),
   summary: (briefing) => [
-    ...(briefing.report ? topGap : (each) => readOut(HEADLINE_CODES, each))(briefing),
+    ...(briefing.report ? topGap(briefing) : readOut(HEADLINE_CODES, briefing)),
     ...score(briefing),
   ],
   drills: fromReport((report, t) => {

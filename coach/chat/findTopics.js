@@ -17,7 +17,7 @@ const exerciseCues = Object.keys(DRILLS)
   .filter((id) => id !== "warm_up")
   .map((id) => {
     const names = Object.values(COACH_WORDS).map(({ drills }) => drills[id].name.replaceAll(" ", "_"));
-    return [id, { names: [...names, exercises[id]?.names ?? ""].join(" "), weight: 1.3 }];
+    return [id, { names: [...names, exercises[id] ?? ""].join(" "), weight: 1.3 }];
   });
 
 /**
@@ -47,10 +47,10 @@ function corrected(word) {
     edits <= leeway ||
     letters(known) === letters(term) ||
     (known.length === term.length + edits && consonants(term).length >= 3 && consonants(known) === consonants(term));
-  const [best] = [...vocabulary.fuzzyGet(term, 2)]
-    .filter(([known, [, edits]]) => known[0] === term[0] && fits(known, edits))
-    .sort(([, [, a]], [, [, b]]) => a - b);
-  return best?.[0] ?? term;
+  const [best] = Array.from(vocabulary.fuzzyGet(term, 2), ([known, [, edits]]) => ({ known, edits }))
+    .filter(({ known, edits }) => known[0] === term[0] && fits(known, edits))
+    .sort((a, b) => a.edits - b.edits);
+  return best?.known ?? term;
 }
 
 const termsOf = (text, spell = stem) =>

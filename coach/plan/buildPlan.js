@@ -50,8 +50,8 @@ function gapDrills(gaps, type, level, turn) {
   const [top = [], ...others] = lists.filter((list) => list.length > 0);
   const cut = turn % Math.max(others.length, 1);
   const ordered = [top, ...others.slice(cut), ...others.slice(0, cut)];
-  if (type === "bowling")
-    return ordered.flatMap((list) => list[Math.min(Math.max(level - 1, 0), list.length - 1)] ?? []);
+  // A gap has one bowling drill at a time, which gets harder with the weeks.
+  if (type === "bowling") return ordered.flatMap((list) => list.slice(0, Math.max(level, 1)).slice(-1));
   return [...ordered.flatMap((list) => list.slice(0, 1)), ...ordered.flatMap((list) => list.slice(1))];
 }
 

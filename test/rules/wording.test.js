@@ -4,13 +4,10 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { GROUP_COLOURS, MEASUREMENTS, MOMENTS, VIEWS } from "../../rules/measurementList.js";
 import { inLanguage, LANGUAGES, wording, WORDS } from "../../rules/wording.js";
+import { flattenWords } from "../support/flattenWords.js";
 
 const ROOT = join(import.meta.dirname, "../..");
-const flatten = (words, prefix = "") =>
-  Object.entries(words).flatMap(([key, value]) =>
-    typeof value === "string" ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  );
-const strings = (lang) => new Map(flatten(WORDS[lang]));
+const strings = (lang) => new Map(flattenWords(WORDS[lang]));
 const placeholders = (text) => (text.match(/{{\w+}}/g) ?? []).sort();
 const figures = (text) => (text.match(/\d{2,}/g) ?? []).sort();
 

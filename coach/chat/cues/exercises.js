@@ -1,71 +1,19 @@
-/** Exercises asked for by name. Each is also found by its full name in every language. */
+/** Other names for exercises. Each is also found by its full name in every language. */
 export default {
-  standing_bowls: {
-    names: `standing_bowl standing_drill`,
-  },
-
-  walk_through_bowls: {
-    names: `walk_through walkthrough वॉक_थ्रू`,
-  },
-
-  jog_through_bowls: {
-    names: `jog_through`,
-  },
-  kneeling_bowls: {
-    names: `kneeling`,
-  },
-
-  cone_corridor: {
-    names: `corridor गलियारा`,
-  },
-
-  paused_stride: {
-    names: ``,
-  },
-
-  one_step_bowls: {
-    names: ``,
-  },
-
-  split_squat_hold: {
-    names: `split_squat स्प्लिट_स्क्वॉट`,
-  },
-
-  medicine_ball_throw: {
-    names: `medicine_ball med_ball मेडिसिन_बॉल`,
-  },
-
-  side_plank: {
-    names: `plank प्लैंक`,
-  },
-
-  anti_rotation_press: {
-    names: `anti_rotation pallof`,
-  },
-  calf_raise: {
-    names: `calf_raise`,
-  },
-
-  squat: {
-    names: `स्क्वाट`,
-  },
-
-  push_up: {
-    names: `pushup press_up पुशअप`,
-  },
-
-  drop_and_stick: {
-    names: `drop_stick`,
-  },
-
-  pogo_hops: {
-    names: `pogo पोगो`,
-  },
-  hop_and_stick: {
-    names: `hop_stick`,
-  },
-
-  mini_hurdles: {
-    names: `hurdle हर्डल`,
-  },
+  standing_bowls: "standing_bowl standing_drill",
+  walk_through_bowls: "walk_through walkthrough वॉक_थ्रू",
+  jog_through_bowls: "jog_through",
+  kneeling_bowls: "kneeling",
+  cone_corridor: "corridor गलियारा",
+  split_squat_hold: "split_squat स्प्लिट_स्क्वॉट",
+  medicine_ball_throw: "medicine_ball med_ball मेडिसिन_बॉल",
+  side_plank: "plank प्लैंक",
+  anti_rotation_press: "anti_rotation pallof",
+  calf_raise: "calf_raise",
+  squat: "स्क्वाट",
+  push_up: "pushup press_up पुशअप",
+  drop_and_stick: "drop_stick",
+  pogo_hops: "pogo पोगो",
+  hop_and_stick: "hop_stick",
+  mini_hurdles: "hurdle हर्डल",
 };

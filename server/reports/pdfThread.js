@@ -9,6 +9,8 @@ export function openPdfThread() {
     maxThreads: 1,
     // The thread remembers the words that it has shaped.
     idleTimeout: Infinity,
+    // Left alone, it keeps hundreds of megabytes of garbage.
+    resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
   });
   return { make: (report) => pool.run(report), close: () => pool.destroy() };
 }

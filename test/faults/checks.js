@@ -1,46 +1,39 @@
+// Each fault meets a user with five credits and a full analysis, so a second charge or refund shows in the balance.
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
-import { readdirSync } from "node:fs";
+import { existsSync, readdirSync } from "node:fs";
 import path from "node:path";
 import { expectStatus } from "../support/apiClient.js";
+import { sideClip } from "../support/standInEngine.js";
 import { waitFor } from "../support/waitFor.js";
 
-/** Every live process, as `{ pid, parent, command }`. */
-function liveProcesses() {
-  const table = execFileSync("ps", ["-Aww", "-o", "pid=,ppid=,stat=,args="], { encoding: "utf8", maxBuffer: 2 ** 26 });
-  return [...table.matchAll(/^ *(\d+) +(\d+) +[^Z\s]\S* +(.*)$/gm)].map(([, pid, parent, command]) => ({
-    pid: Number(pid),
-    parent: Number(parent),
-    command,
-  }));
-}
+export const FULL = { tier: "full" };
 
-export function descendantsOf(pid, all = liveProcesses()) {
-  return all.filter(({ parent }) => parent === pid).flatMap((child) => [child, ...descendantsOf(child.pid, all)]);
-}
-
-export const expectGone = (processes) =>
-  waitFor(() => !liveProcesses().some(({ pid }) => processes.some((one) => one.pid === pid)), "processes to end", {
-    timeoutMs: 20_000,
-    everyMs: 200,
-  });
+/** An order for a full analysis of one stand-in clip with this script. */
+export const fullAnalysis = (script) => ({ ...FULL, ...sideClip(script) });
 
 export const temporaryFiles = ({ tempDir, dataDir }) =>
-  [tempDir, path.join(dataDir, "incoming")].flatMap((folder) => readdirSync(folder));
+  [tempDir, path.join(dataDir, "incoming")].filter(existsSync).flatMap((folder) => readdirSync(folder));
 
-/** The user's free analysis finishes with media that can be fetched, and none of their five credits has gone. */
+export const untilNoTemporaryFiles = (deployment) =>
+  waitFor(() => temporaryFiles(deployment).length === 0, "the temporary files to go", { timeoutMs: 30_000 });
+
+/** The analysis finishes with a report and media that can be fetched, and has cost one credit. */
 export async function expectDoneAndPaidOnce(deployment, user, id) {
   const analysis = await user.settled(id);
-  assert.deepEqual([analysis.status, analysis.failCode, analysis.paidBy], ["done", null, "free"]);
+  assert.deepEqual([analysis.status, analysis.failCode, analysis.plan?.id], ["done", null, id]);
   expectStatus(200, await deployment.request("GET", analysis.clips[0].overlayUrl));
-  const { credits, freePoseAvailable } = await user.me();
-  assert.deepEqual([credits, freePoseAvailable], [5, false]);
+  assert.equal((await user.me()).credits, 4);
   return analysis;
 }
 
-/** The user's free analysis fails with this code, and they have it back, with their five credits. */
+/** As `expectDoneAndPaidOnce`, and its clip is these bytes. */
+export async function expectUploadedWhole(deployment, user, id, bytes) {
+  const { sourceUrl } = (await expectDoneAndPaidOnce(deployment, user, id)).clips[0];
+  assert.ok(bytes.equals((await deployment.request("GET", sourceUrl)).body));
+}
+
+/** The analysis fails with this code, and its credit has come back. */
 export async function expectFailedAndRefunded(user, id, code) {
-  const { status, failCode } = await user.settled(id);
-  const { credits, freePoseAvailable } = await user.me();
-  assert.deepEqual([status, failCode, credits, freePoseAvailable], ["failed", code, 5, true]);
+  const { status, failCode, paidBy } = await user.settled(id);
+  assert.deepEqual([status, failCode, paidBy, (await user.me()).credits], ["failed", code, "credit", 5]);
 }

@@ -1,10 +1,11 @@
 import assert from "node:assert/strict";
 import { writeFileSync } from "node:fs";
 import { after, before, test } from "node:test";
-import { runsIn, sideClip } from "../support/standInEngine.js";
+import { expectGone } from "../support/liveProcesses.js";
+import { runsIn } from "../support/standInEngine.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitFor } from "../support/waitFor.js";
-import { expectDoneAndPaidOnce, expectFailedAndRefunded, expectGone } from "./checks.js";
+import { expectDoneAndPaidOnce, expectFailedAndRefunded, fullAnalysis } from "./checks.js";
 
 let server;
 before(async () => (server = await startTestServer({ env: { LOG_LEVEL: "silent" } })));
@@ -14,7 +15,7 @@ async function submit(name, script) {
   const user = await server.signIn();
   await user.giveCredits(5);
   const log = `${server.folder}/${name}.log`;
-  return { user, log, id: (await user.submit(sideClip({ log, ...script }))).id };
+  return { user, log, id: (await user.submit(fullAnalysis({ log, ...script }))).id };
 }
 
 for (const crash of ["throw", "engine"]) {
@@ -34,7 +35,7 @@ test("an engine that finds the disk full is tried until there is room, since the
   await expectDoneAndPaidOnce(server, user, id);
 });
 
-test("cancelling or deleting an analysis stops its engine", async () => {
+test("cancelling or deleting an analysis stops its engine, and refunds it once", async () => {
   for (const [method, ending] of [
     ["post", "/cancel"],
     ["delete", ""],
@@ -43,6 +44,7 @@ test("cancelling or deleting an analysis stops its engine", async () => {
     await waitFor(() => runsIn(log).length > 0, "the engine to start");
     await user[method](`/analyses/${id}${ending}`);
     await expectGone(runsIn(log));
+    assert.equal((await user.me()).credits, 5);
   }
 });
 

@@ -1,4 +1,3 @@
-import assert from "node:assert/strict";
 import { spawnSync } from "node:child_process";
 import { once } from "node:events";
 import { mkdirSync, rmSync, statfsSync, writeFileSync } from "node:fs";
@@ -7,10 +6,10 @@ import { describe, test } from "node:test";
 import { expectError, expectStatus } from "../support/apiClient.js";
 import { createDeployment, deploymentFor } from "../support/deployment.js";
 import { needsSeaweed, startSeaweed } from "../support/seaweed.js";
-import { runsIn, sideClip, standInClip } from "../support/standInEngine.js";
+import { runsIn, standInClip } from "../support/standInEngine.js";
 import { needsPostgres, queryOnce } from "../support/testDatabase.js";
 import { waitFor } from "../support/waitFor.js";
-import { expectDoneAndPaidOnce, temporaryFiles } from "./checks.js";
+import { expectDoneAndPaidOnce, expectUploadedWhole, FULL, fullAnalysis, untilNoTemporaryFiles } from "./checks.js";
 
 /** Stands between the server and PostgreSQL, which other tests are using. `cut` drops and refuses every connection. */
 async function relayTo(databaseUrl) {
@@ -30,7 +29,10 @@ async function relayTo(databaseUrl) {
   url.host = `127.0.0.1:${relay.address().port}`;
   return {
     url: url.href,
-    cut: () => ((isCut = true), sockets.forEach((socket) => socket.destroy())),
+    cut() {
+      isCut = true;
+      sockets.forEach((socket) => socket.destroy());
+    },
     mend: () => (isCut = false),
   };
 }
@@ -42,9 +44,9 @@ async function relayTo(databaseUrl) {
 async function rideOut(deployment, server, { takeAway, bringBack, status, code }) {
   const [log, hold] = ["runs.log", "go"].map(deployment.inFolder);
   const [tracked, uploading] = [await deployment.signIn({ packs: 1 }), await deployment.signIn({ packs: 1 })];
-  const first = await tracked.submit(sideClip({ log, hold }));
+  const first = await tracked.submit(fullAnalysis({ log, hold }));
   const bytes = standInClip({ size: 6_000_000 });
-  const second = expectStatus(201, await uploading.order(bytes));
+  const second = expectStatus(201, await uploading.order(bytes, FULL));
   const send = (...range) => uploading.sendChunk(second.clips[0].id, bytes, ...range);
   expectStatus(200, await send(0, 999_999));
   await waitFor(() => runsIn(log).length === 1, "tracking to start");
@@ -57,10 +59,9 @@ async function rideOut(deployment, server, { takeAway, bringBack, status, code }
 
   await waitFor(async () => (await send(1_000_000)).status === 200, "the upload to go on", { everyMs: 500 });
   await expectDoneAndPaidOnce(deployment, tracked, first.id);
-  const { sourceUrl } = (await expectDoneAndPaidOnce(deployment, uploading, second.id)).clips[0];
-  assert.ok(bytes.equals((await deployment.request("GET", sourceUrl)).body));
+  await expectUploadedWhole(deployment, uploading, second.id, bytes);
   expectStatus(200, await deployment.request("GET", "/health"));
-  assert.deepEqual(temporaryFiles(deployment), []);
+  await untilNoTemporaryFiles(deployment);
 }
 
 const unavailable = { status: 503, code: "unavailable" };
@@ -87,7 +88,6 @@ describe("outages", { concurrency: true }, () => {
     const seaweed = await startSeaweed();
     t.after(() => seaweed.close());
     const deployment = await deploymentFor(t, { env: seaweed.env });
-    mkdirSync(`${deployment.dataDir}/incoming`, { recursive: true });
     const takeAway = () => seaweed.stop().then(() => expectUnhealthy(deployment));
     await rideOut(deployment, await deployment.startServer(), { ...unavailable, takeAway, bringBack: seaweed.start });
   });
@@ -120,9 +120,9 @@ describe("outages", { concurrency: true }, () => {
 
     // Now something else takes the very last byte.
     const user = await deployment.signIn({ packs: 1 });
-    const { id } = await user.submit(sideClip({ hold: deployment.inFolder("go-again") }));
+    const { id } = await user.submit(fullAnalysis({ hold: deployment.inFolder("go-again") }));
     fillLeaving(0);
-    expectError(503, "unavailable", await user.order());
+    expectError(503, "unavailable", await user.order(undefined, FULL));
     await expectUnhealthy(deployment);
     writeFileSync(deployment.inFolder("go-again"), "");
     rmSync(ballast);

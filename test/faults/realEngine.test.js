@@ -4,11 +4,12 @@ import { existsSync, mkdirSync, readdirSync, rmSync, writeFileSync } from "node:
 import { test } from "node:test";
 import { drawClip } from "../../drawn/index.js";
 import { deploymentFor } from "../support/deployment.js";
+import { descendantsOf, expectGone } from "../support/liveProcesses.js";
 import { SMALL_DELIVERY } from "../support/phoneFiles.js";
 import { waitFor } from "../support/waitFor.js";
-import { descendantsOf, expectDoneAndPaidOnce, expectFailedAndRefunded, expectGone, temporaryFiles } from "./checks.js";
+import { expectDoneAndPaidOnce, expectFailedAndRefunded, FULL, temporaryFiles } from "./checks.js";
 
-const order = { clips: [{ view: "side", path: (await drawClip(SMALL_DELIVERY)).path }] };
+const order = { ...FULL, clips: [{ view: "side", path: (await drawClip(SMALL_DELIVERY)).path }] };
 const FFMPEG = execFileSync("sh", ["-c", "command -v ffmpeg"], { encoding: "utf8" }).trim();
 
 /** A deployment whose ffmpeg hangs while the file "hang" exists, and dies while "die" does. */

@@ -3,9 +3,10 @@ import { existsSync, writeFileSync } from "node:fs";
 import { test } from "node:test";
 import { deploymentFor } from "../support/deployment.js";
 import { needsSeaweed, startSeaweed } from "../support/seaweed.js";
-import { runsIn, sideClip } from "../support/standInEngine.js";
+import { runsIn } from "../support/standInEngine.js";
 import { needsPostgres } from "../support/testDatabase.js";
 import { waitFor } from "../support/waitFor.js";
+import { fullAnalysis } from "./checks.js";
 
 const needsBoth = { skip: needsPostgres.skip || needsSeaweed.skip };
 
@@ -19,18 +20,13 @@ test(
     const [log, hold] = ["runs.log", "go"].map(deployment.inFolder);
     // All at once on an empty database, so that they also race to set it up.
     const serve = () => deployment.startServer({ worker: false });
-    const servers = (await Promise.all([serve(), serve(), deployment.startWorker(), deployment.startWorker()])).slice(
-      0,
-      2,
-    );
-    const [firstUrl, secondUrl] = servers.map(({ url }) => url);
+    const started = await Promise.all([serve(), serve(), deployment.startWorker(), deployment.startWorker()]);
+    const [firstUrl, secondUrl] = started.map(({ url }) => url);
 
     deployment.url = firstUrl;
     const user = await deployment.signIn({ packs: 6 });
     const names = Array.from({ length: 30 }, (_, index) => `clip-${index}`);
-    const submitted = await Promise.all(
-      names.map((name) => user.submit({ tier: "full", ...sideClip({ log, hold, name }) })),
-    );
+    const submitted = await Promise.all(names.map((name) => user.submit(fullAnalysis({ log, hold, name }))));
     await waitFor(() => runsIn(log).length === 2, "both workers to be tracking");
     writeFileSync(hold, "");
 

@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { readFileSync } from "node:fs";
 import { test } from "node:test";
 import { SAMPLE_CLIP } from "../../server/sample/sampleJob.js";
-import { descendantsOf } from "../faults/checks.js";
 import { expectError, expectStatus } from "../support/apiClient.js";
+import { descendantsOf } from "../support/liveProcesses.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitFor } from "../support/waitFor.js";
 

@@ -2,9 +2,10 @@ import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
-import { test } from "node:test";
+import { after, test } from "node:test";
 import { brotliDecompressSync } from "node:zlib";
 import { sql } from "kysely";
+import { planStartDate } from "../../server/analyses/planStartDate.js";
 import { VERSION } from "../../server/version.js";
 import { apiUser, expectStatus } from "../support/apiClient.js";
 import { deploymentFor } from "../support/deployment.js";
@@ -14,6 +15,8 @@ import { startTestServer } from "../support/testServer.js";
 
 const FIXTURES = path.join(import.meta.dirname, "../fixtures");
 const archives = readdirSync(FIXTURES).filter((name) => /^data-.+\.tar\.br$/.test(name));
+const server = await startTestServer();
+after(() => server.close());
 
 /** `actual` without the fields that `saved` lacks, since a later release may add to an answer. */
 function narrowed(actual, saved) {
@@ -48,9 +51,24 @@ for (const archive of archives) {
   });
 }
 
-test("a database that a newer release has used is refused", async (t) => {
-  const server = await startTestServer();
-  t.after(() => server.close());
+test("a full analysis that 0.1.0 left unfinished keeps its plan's start date, and a done one its report", async () => {
+  const { db } = server.services;
+  const user = await server.signIn();
+  await user.giveCredits(2);
+  const done = await user.analyse({ tier: "full" });
+  const { id, clips } = expectStatus(201, await user.order(undefined, { tier: "full" }));
+  await sql`alter table analyses drop column plan_start_date`.execute(db);
+  await sql`update analyses set report = '{"plan":{"startDate":"2026-12-28"}}' where id = ${id}`.execute(db);
+
+  await planStartDate.up(db);
+  const unfinished = await db.selectFrom("analyses").select("report").where("id", "=", id).executeTakeFirst();
+  assert.equal(unfinished.report, null);
+  expectStatus(200, await user.sendChunk(clips[0].id, standInClip()));
+  assert.equal((await user.settled(id)).plan.startDate, "2026-12-28");
+  assert.deepEqual((await user.analysis(done.id)).plan, done.plan);
+});
+
+test("a database that a newer release has used is refused", async () => {
   await sql`insert into kysely_migration values ('9999-future', '2999-01-01T00:00:00.000Z')`.execute(
     server.services.db,
   );

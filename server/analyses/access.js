@@ -3,15 +3,13 @@ import { ApiError, notFound } from "../http/errors.js";
 /** Who sees an analysis: its bowler, and the owner of the workspace that it is in. */
 export function visibleAnalyses(db, userId) {
   const owned = db.selectFrom("workspaces").select("workspaces.id").where("ownerId", "=", userId);
-  return db
-    .selectFrom("analyses")
-    .where((eb) =>
-      eb.or([
-        eb("analyses.subjectUserId", "=", userId),
-        // As an array, so that each side of the "or" can use its index.
-        eb("analyses.workspaceId", "=", eb.fn.any(eb.fn("array", [owned]))),
-      ]),
-    );
+  return db.selectFrom("analyses").where((eb) =>
+    eb.or([
+      eb("analyses.subjectUserId", "=", userId),
+      // As an array, so that each side of the "or" can use its index.
+      eb("analyses.workspaceId", "=", eb.fn.any(eb.fn("array", [owned]))),
+    ]),
+  );
 }
 
 export const subjectName = ({ selectFrom }) =>
@@ -32,20 +30,20 @@ export async function findAnalysis(db, userId, id, { lock = false } = {}) {
   return analysis;
 }
 
-/** Locks an analysis that the user may change. */
-export async function lockOwnAnalysis(trx, userId, id) {
-  const analysis = await findAnalysis(trx, userId, id, { lock: true });
+function requireChangeable(analysis, userId) {
   if (canChange(analysis, userId)) return analysis;
   throw new ApiError(403, "forbidden", "Only the bowler, or whoever submitted this analysis, can change it.");
 }
 
-/** Locks the analysis of a clip that the user may change, and returns `{ analysis, clip }`. */
-export async function lockOwnClip(trx, userId, clipId) {
-  const clips = trx.selectFrom("clips").selectAll().where("id", "=", clipId);
-  const found = await clips.executeTakeFirst();
-  const analysis = await lockOwnAnalysis(trx, userId, found?.analysisId ?? null);
-  // Read again, now that nobody else can be changing it.
-  return { analysis, clip: await clips.executeTakeFirstOrThrow() };
+/** Locks an analysis that the user may change. */
+export const lockOwnAnalysis = async (trx, userId, id) =>
+  requireChangeable(await findAnalysis(trx, userId, id, { lock: true }), userId);
+
+/** `{ analysis, clip }` for a clip that the user may change. `lock` holds the analysis until the transaction ends. */
+export async function findOwnClip(db, userId, clipId, { lock = false } = {}) {
+  const clips = db.selectFrom("clips").where("clips.id", "=", clipId);
+  const analysis = requireChangeable(await findAnalysis(db, userId, clips.select("analysisId"), { lock }), userId);
+  return { analysis, clip: await clips.selectAll().executeTakeFirstOrThrow(() => notFound("clip")) };
 }
 
 /** Where a new analysis goes and whose it is: `{ workspaceId, subjectUserId }`. */

@@ -5,7 +5,7 @@ import { ApiError, refused } from "../http/errors.js";
 import { id } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { correctJob } from "../tracking/correctJob.js";
-import { lockOwnClip } from "./access.js";
+import { findOwnClip } from "./access.js";
 import { changeAnalysis } from "./lifecycle.js";
 import { showAnalysis } from "./present.js";
 
@@ -21,7 +21,7 @@ export async function correctionRoutes(app, services) {
     const correction = { clipId: request.params.id, type: request.params.type, frameIndex: request.body.frameIndex };
 
     const analysisId = await services.db.transaction().execute(async (trx) => {
-      const { analysis, clip } = await lockOwnClip(trx, request.userId, correction.clipId);
+      const { analysis, clip } = await findOwnClip(trx, request.userId, correction.clipId, { lock: true });
       if (analysis.status !== "done") throw new ApiError(409, "not_done", "This analysis has no result to correct.");
       if (analysis.correction && !analysis.correction.failCode) {
         if (JSON.stringify(analysis.correction) === JSON.stringify(correction)) return analysis.id;

@@ -1,6 +1,6 @@
 import { Readable } from "node:stream";
 import { z } from "zod";
-import { lockOwnClip } from "../analyses/access.js";
+import { findOwnClip } from "../analyses/access.js";
 import { changeAnalysis, queueIfUploaded } from "../analyses/lifecycle.js";
 import { ApiError, invalid } from "../http/errors.js";
 import { idParams } from "../http/fields.js";
@@ -83,30 +83,32 @@ export async function uploadRoutes(app, services) {
     if (range.last + 1 === range.total) await queueIfUploaded(trx, services, analysis);
   }
 
+  /** Nothing was locked while the bytes arrived, so the chunk is judged again. */
+  async function keepIfNew(trx, { userId, params }, range, key) {
+    const found = await findOwnClip(trx, userId, params.id, { lock: true });
+    if (!isNew(found, range)) return { kept: false, receivedBytes: found.clip.receivedBytes };
+    await addChunk(trx, found, range, key);
+    return { kept: true, receivedBytes: range.last + 1 };
+  }
+
   app.put("/clips/:id/upload", { schema: UPLOAD }, async (request) => {
     const range = readRange(request.headers);
-    const withClip = (act) =>
-      db.transaction().execute(async (trx) => act(await lockOwnClip(trx, request.userId, request.params.id), trx));
+    const found = await findOwnClip(db, request.userId, request.params.id);
+    if (!isNew(found, range)) return { receivedBytes: found.clip.receivedBytes };
 
-    const before = await withClip((found) => found);
-    if (!isNew(before, range)) return { receivedBytes: before.clip.receivedBytes };
-
-    // Nothing is locked while the bytes arrive, so the chunk is judged again once they have.
-    const key = newChunkKey(before.clip);
+    const key = newChunkKey(found.clip);
     const body = Readable.from(exactly(range.size, request.raw), { objectMode: false });
     body.once("close", () => request.raw.resume());
     await storage.write(key, body, range.size).finally(() => body.destroy());
 
-    const after = await withClip(async (found, trx) => {
-      if (!isNew(found, range)) return { receivedBytes: found.clip.receivedBytes, repeated: true };
-      await addChunk(trx, found, range, key);
-      return { receivedBytes: range.last + 1 };
-    }).catch(async (error) => {
+    try {
+      const { kept, receivedBytes } = await db.transaction().execute((trx) => keepIfNew(trx, request, range, key));
+      if (!kept) await storage.remove(key);
+      return { receivedBytes };
+    } catch (error) {
       // After any other error the commit may have gone through, and the chunk must stay.
       if (error instanceof ApiError) await storage.remove(key);
       throw error;
-    });
-    if (after.repeated) await storage.remove(key);
-    return { receivedBytes: after.receivedBytes };
+    }
   });
 }

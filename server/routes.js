@@ -3,18 +3,18 @@ import { signInRoutes } from "./accounts/signInRoutes.js";
 import { analysisRoutes } from "./analyses/analysisRoutes.js";
 import { correctionRoutes } from "./analyses/correctionRoutes.js";
 import { mediaRoutes } from "./analyses/mediaRoutes.js";
-import { chatRoutes } from "./chat/chatRoutes.js";
-import { reportRoutes } from "./reports/reportRoutes.js";
-import { statusRoutes } from "./http/statusRoutes.js";
-import { sampleRoutes } from "./sample/sampleRoutes.js";
-import { uploadRoutes } from "./uploads/uploadRoutes.js";
 import { purchaseRoutes } from "./billing/purchaseRoutes.js";
+import { chatRoutes } from "./chat/chatRoutes.js";
 import { deletionRoutes } from "./deletion/deletionRoutes.js";
+import { statusRoutes } from "./http/statusRoutes.js";
+import { reportRoutes } from "./reports/reportRoutes.js";
+import { sampleRoutes } from "./sample/sampleRoutes.js";
+import { trainingRoutes } from "./training/trainingRoutes.js";
+import { uploadRoutes } from "./uploads/uploadRoutes.js";
 import { invitationRoutes } from "./workspaces/invitationRoutes.js";
 import { workspaceRoutes } from "./workspaces/workspaceRoutes.js";
-import { trainingRoutes } from "./training/trainingRoutes.js";
 
-/** Each is a Fastify plugin, `async (app, services)`. A route needs a sign-in unless it has `config: { public: true }`. */
+/** Each is a Fastify plugin, `async (app, services)`. A route needs a sign-in unless its options come from `publicRoute`. */
 export const ROUTES = [
   statusRoutes,
   signInRoutes,
@@ -31,5 +31,4 @@ export const ROUTES = [
   trainingRoutes,
   reportRoutes,
   chatRoutes,
-  // More subjects go above this line.
 ];

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { latinDigits } from "../../rules/typedNumber.js";
 import { email } from "../http/fields.js";
+import { publicRoute } from "../http/publicRoute.js";
 import { limitRate } from "../http/rateLimit.js";
 import { sendCode, spendCode } from "./emailCodes.js";
 import { idTokenChecker, PROVIDERS } from "./idTokens.js";
@@ -15,7 +16,7 @@ const code = z
 
 export async function signInRoutes(app, services) {
   const checkIdToken = idTokenChecker(services);
-  const open = (summary, fields) => ({ config: { public: true }, schema: { summary, body: z.object(fields) } });
+  const open = (summary, fields) => publicRoute(summary, { body: z.object(fields) });
   const limitTries = ({ ip }) => limitRate(services, { name: "sign-ins by ip", key: ip, max: 600, perSeconds: 3600 });
   const signInAs = (findUser, proof) =>
     services.db.transaction().execute(async (trx) => signIn(trx, services, await findUser(trx, services, proof)));

@@ -3,7 +3,7 @@ import { checkClip, checkViews } from "../../rules/clipLimits.js";
 import { VIEWS } from "../../rules/measurementList.js";
 import { TIERS } from "../../rules/payment.js";
 import { ApiError, refused } from "../http/errors.js";
-import { id, idParams } from "../http/fields.js";
+import { id, idempotencyHeaders, idParams } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { userDay } from "../http/userDay.js";
 import { lockOwnAnalysis } from "./access.js";
@@ -14,7 +14,7 @@ import { showAnalysis, summaryOf } from "./present.js";
 
 const CREATE = {
   summary: "Make an analysis and reserve what pays for it",
-  headers: z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() }),
+  headers: idempotencyHeaders,
   body: z.object({
     tier: z.enum(TIERS),
     clips: z.array(z.object({ view: z.enum(VIEWS), sizeBytes: z.int().min(0), captureFps: z.number().nullish() })),

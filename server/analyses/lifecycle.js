@@ -3,15 +3,18 @@ import { lockUser } from "../accounts/users.js";
 import { NOW, secondsFromNow } from "../database/sql.js";
 import { release, reserve } from "../ledger/ledger.js";
 import { placeAnalysis } from "./access.js";
-import { tidyFiles, tidyFilesLater } from "./files.js";
+import { tidyFiles, tidyFilesLater } from "./tidyFiles.js";
 
 // uploading → queued → tracking → reporting → done, and from any of the first four to failed. Each function here that
 // takes an analysis needs its row locked, which is what makes a change and its refund happen once.
 
 export const ANALYSE_QUEUE = "analyse";
+export const CHECK_QUEUE = "check-clips";
 export const WITH_WORKERS = ["queued", "tracking", "reporting"];
 export const UNFINISHED = ["uploading", ...WITH_WORKERS];
 const STALLED_SECONDS = 86_400;
+// Time for an idle worker to start the analysis, which then needs no separate check.
+const CHECK_AFTER_SECONDS = 1;
 
 export const lockAnalysis = (trx, id) =>
   trx.selectFrom("analyses").selectAll().where("id", "=", id).forUpdate().executeTakeFirst();
@@ -70,7 +73,9 @@ export async function queueIfUploaded(trx, { jobs }, { id, submitterId }) {
     .where("submitterId", "=", submitterId)
     .where("status", "in", WITH_WORKERS)
     .executeTakeFirstOrThrow();
-  const jobId = await jobs.send(trx, ANALYSE_QUEUE, { analysisId: id }, { priority: -waiting });
+  const priority = -waiting;
+  const jobId = await jobs.send(trx, ANALYSE_QUEUE, { analysisId: id }, { priority });
+  await jobs.send(trx, CHECK_QUEUE, { analysisId: id }, { priority, startAfter: CHECK_AFTER_SECONDS });
   await changeAnalysis(trx, id, { status: "queued", jobId });
 }
 

@@ -3,6 +3,7 @@ import parseRange from "range-parser";
 import { z } from "zod";
 import { ApiError, notFound } from "../http/errors.js";
 import { idParams } from "../http/fields.js";
+import { publicRoute } from "../http/publicRoute.js";
 import { readClip } from "../uploads/chunks.js";
 import { requireSignedLink } from "./mediaLinks.js";
 
@@ -29,7 +30,7 @@ async function sendFile(request, reply, { size, type, read }) {
 export async function mediaRoutes(app, services) {
   const { db, storage } = services;
   const querystring = z.object({ expires: z.string(), signature: z.string() });
-  const signed = (summary, params) => ({ config: { public: true }, schema: { summary, params, querystring } });
+  const signed = (summary, params) => publicRoute(summary, { params, querystring });
   app.addHook("onRequest", async (request) => requireSignedLink(services, request));
 
   app.get(

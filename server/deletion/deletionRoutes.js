@@ -22,11 +22,8 @@ async function deleteAccount(trx, services, userId) {
     .where((eb) => eb("userId", "=", userId).or("invitedEmail", "=", email))
     .execute();
   const analyses = await lockAnalysesOf(trx, userId);
-  await eraseFiles(
-    trx,
-    services,
-    analyses.map(({ id }) => id),
-  );
+  const ids = analyses.map(({ id }) => id);
+  await eraseFiles(trx, services, ids);
   // These are refunded, to the user or to an academy's owner.
   for (const { id, status } of analyses) if (UNFINISHED.includes(status)) await deleteAnalysis(trx, services, id);
   for (const { id } of await ownAcademies(trx, userId)) await closeAcademy(trx, id);

@@ -1,4 +1,5 @@
-import { analysisFolder, LATE_WRITE_SECONDS } from "../analyses/files.js";
+import { analysisFolder } from "../analyses/files.js";
+import { LATE_WRITE_SECONDS } from "../analyses/tidyFiles.js";
 
 /** Removes the files of a deleted account's analyses. It is the only record of them, so it is not let expire. */
 export const eraseFilesJob = {
@@ -11,6 +12,7 @@ export const eraseFilesJob = {
 
 /** Once now, and once more for a file that was still being written. */
 export async function eraseFiles(trx, { jobs }, analysisIds) {
-  for (const startAfter of [0, LATE_WRITE_SECONDS])
+  for (const startAfter of [0, LATE_WRITE_SECONDS]) {
     await jobs.send(trx, eraseFilesJob.name, { analysisIds }, { startAfter });
+  }
 }

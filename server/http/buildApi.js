@@ -29,9 +29,6 @@ function acceptJson(app) {
 
 async function apiRoutes(app, services) {
   app.decorateRequest("userId", null);
-  app.addHook("onRoute", (route) => {
-    if (route.config?.public) route.schema = { ...route.schema, security: [] };
-  });
   app.addHook("onRequest", async (request, reply) => {
     reply.header("cache-control", "no-store");
     if (!request.routeOptions.config.public) request.userId = await requireSignIn(services, request);

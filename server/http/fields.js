@@ -11,6 +11,8 @@ export const id = z
 
 export const idParams = z.object({ id });
 
+export const idempotencyHeaders = z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() });
+
 /** One address is one account, whatever its case or the spaces around it. */
 export const email = z
   .string()

@@ -1,22 +1,14 @@
-import { sweepJob } from "./sweepJob.js";
-import { tidyFilesJob } from "../analyses/files.js";
+import { tidyFilesJob } from "../analyses/tidyFiles.js";
 import { upkeepJob } from "../database/upkeepJob.js";
+import { eraseFilesJob } from "../deletion/eraseFilesJob.js";
 import { sampleJob } from "../sample/sampleJob.js";
 import { analyseJob } from "../tracking/analyseJob.js";
+import { checkJob } from "../tracking/checkJob.js";
 import { correctJob } from "../tracking/correctJob.js";
-import { eraseFilesJob } from "../deletion/eraseFilesJob.js";
+import { sweepJob } from "./sweepJob.js";
 
 /**
  * Each is `{ name, run(data, services, { id, signal }), cron?, giveUp?(data, services, { id }), queue? }`. A job that throws
  * or whose worker dies runs again, so it must be safe to repeat. `queue` overrides pg-boss's queue options.
  */
-export const JOBS = [
-  analyseJob,
-  correctJob,
-  sampleJob,
-  tidyFilesJob,
-  sweepJob,
-  upkeepJob,
-  eraseFilesJob,
-  // More jobs go above this line.
-];
+export const JOBS = [analyseJob, checkJob, correctJob, sampleJob, tidyFilesJob, sweepJob, upkeepJob, eraseFilesJob];

@@ -1,5 +1,5 @@
-import { dropOldFailedClips } from "../analyses/files.js";
 import { failStalled } from "../analyses/lifecycle.js";
+import { dropOldFailedClips } from "../analyses/tidyFiles.js";
 import { NOW } from "../database/sql.js";
 import { sweepWorkFolders } from "../tracking/workFolder.js";
 

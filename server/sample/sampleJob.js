@@ -20,12 +20,8 @@ export async function requestSample({ db, jobs }, startAfter = 0) {
 }
 
 async function nobodyIsWaiting(db) {
-  return !(await db
-    .selectFrom("analyses")
-    .select("id")
-    .where("status", "in", WITH_WORKERS)
-    .limit(1)
-    .executeTakeFirst());
+  const waiting = db.selectFrom("analyses").select("id").where("status", "in", WITH_WORKERS);
+  return !(await waiting.limit(1).executeTakeFirst());
 }
 
 function analyseSample(services, signal) {

@@ -1,6 +1,7 @@
 import path from "node:path";
 import { mediaLinks } from "../analyses/mediaLinks.js";
 import { detailOf } from "../analyses/present.js";
+import { publicRoute } from "../http/publicRoute.js";
 import { thumbnailOf } from "../tracking/runs.js";
 import { loadSample, SAMPLE_CLIP } from "./sampleJob.js";
 
@@ -16,9 +17,7 @@ const SAMPLE = { ...NOBODYS, id: "sample", tier: "pose", paidBy: "free", reportL
 const CLIPS = [{ id: "sample", view: "side" }];
 
 export async function sampleRoutes(app, services) {
-  const open = (summary) => ({ config: { public: true }, schema: { summary } });
-
-  app.get("/analyses/sample", open("The sample clip's analysis"), async (request) => {
+  app.get("/analyses/sample", publicRoute("The sample clip's analysis"), async (request) => {
     const made = await loadSample(services.db);
     const state = made
       ? { ...made, status: "done", progress: 1, thumbnailKey: thumbnailOf(made.result) }
@@ -28,7 +27,7 @@ export async function sampleRoutes(app, services) {
     return { ...detailOf({ ...SAMPLE, ...state }, CLIPS, request.userId, sampleLinks), sample: true, canChange: false };
   });
 
-  app.get("/sample.mp4", open("The sample clip"), (request, reply) =>
+  app.get("/sample.mp4", publicRoute("The sample clip"), (request, reply) =>
     reply.sendFile(path.basename(SAMPLE_CLIP), path.dirname(SAMPLE_CLIP)),
   );
 }

@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto";
 import path from "node:path";
-import { runFolder, tidyFiles } from "../analyses/files.js";
+import { runFolder } from "../analyses/files.js";
 import { changeAnalysis, clipsOf } from "../analyses/lifecycle.js";
+import { tidyFiles } from "../analyses/tidyFiles.js";
 import { runEngine } from "./runEngine.js";
 import { changeIfCurrent, finishRun, withJobsAnalysis } from "./runs.js";
 import { fetchClips, fetchResult, storeResult } from "./transfer.js";

@@ -16,6 +16,9 @@ export function requireFfmpeg() {
   throw new SetupError("ffmpeg and ffprobe must be on the PATH to run analyses.");
 }
 
+const outcomeOf = (result) =>
+  result.status === "failed" ? { failure: { code: result.failCode, params: result.failParams } } : { result };
+
 function killGroup({ pid }) {
   try {
     process.kill(-pid, "SIGKILL");
@@ -25,7 +28,7 @@ function killGroup({ pid }) {
 }
 
 /**
- * Calls one of the engine's functions in a child process, under the time limit, with its temporary files in `folder`.
+ * Runs one of engineProcess.js's tasks in a child process, under the time limit, with its temporary files in `folder`.
  * However it ends, no process of the engine's is left.
  *
  * @returns `{ result }` or `{ failure: { code, params, clipIndex } }`
@@ -56,9 +59,7 @@ export async function runEngine({ engineUrl, settings }, { task, input, folder, 
       child.on("message", ({ progress, result, refusal, fault }) => {
         if (fault) reject(fault.code === "disk_full" ? new Error(fault.text) : new EngineCrash(fault.text));
         else if (refusal) resolve({ failure: refusal });
-        else if (result?.status === "failed")
-          resolve({ failure: { code: result.failCode, params: result.failParams } });
-        else if (result) resolve({ result });
+        else if (result) resolve(outcomeOf(result));
         else onProgress(progress);
       });
       child.send({ task, input });

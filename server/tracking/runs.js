@@ -1,5 +1,6 @@
-import { runFolder, tidyFiles } from "../analyses/files.js";
+import { runFolder } from "../analyses/files.js";
 import { changeAnalysis, lockAnalysis } from "../analyses/lifecycle.js";
+import { tidyFiles } from "../analyses/tidyFiles.js";
 import { NOW } from "../database/sql.js";
 import { reportOn } from "../reports/reportOn.js";
 

@@ -1,9 +1,10 @@
 // The real engine and database, through HTTP.
 import assert from "node:assert/strict";
 import { readFileSync, writeFileSync } from "node:fs";
-import { after, before, test } from "node:test";
+import { after, before, mock, test } from "node:test";
 import { drawClip } from "../../drawn/index.js";
 import { MEASUREMENTS } from "../../rules/measurementList.js";
+import { checkJob } from "../../server/tracking/checkJob.js";
 import { expectError, expectStatus } from "../support/apiClient.js";
 import { rowsByCode } from "../support/command.js";
 import { ffprobe, scratchFolder, SLOWED_TO_30, SMALL_DELIVERY } from "../support/phoneFiles.js";
@@ -76,6 +77,27 @@ test("with the feet cut off, foot timings are unsupported, with a reason and no 
     assert.deepEqual([status, value], ["unsupported", null], code);
     assert.match(reason, /feet/);
   }
+});
+
+test("the real check refuses a waiting analysis's bad file, by its place, and leaves good ones waiting", async () => {
+  const user = await server.signIn();
+  await user.giveCredits(2);
+  const slowed = await scratch.make("slowed-export.mp4", "-i", delivery.path, SLOWED_TO_30);
+  const good = side(slowed, { captureFps: 120 });
+  const outcomes = [];
+  for (const order of [good, { clips: [...good.clips, { view: "back", path: slowed }] }]) {
+    // With no job of its own in the queue, the analysis waits as it would behind a batch.
+    const send = mock.method(server.services.jobs, "send", async () => null);
+    const { id } = await user.submit(order);
+    send.mock.restore();
+    await checkJob.run({ analysisId: id }, server.services, { signal: new AbortController().signal });
+    const { status, failCode, failClipIndex } = await user.analysis(id);
+    outcomes.push([status, failCode, failClipIndex]);
+  }
+  assert.deepEqual(outcomes, [
+    ["queued", null, null],
+    ["failed", "low_fps_or_slowed", 1],
+  ]);
 });
 
 test("a clip with nobody in it fails, and the credit comes back", async () => {

@@ -39,6 +39,19 @@ test("the list is newest first, in pages", async () => {
   assert.equal(second.next, null);
 });
 
+test("a row of the list agrees with the analysis itself", async () => {
+  const user = await richUser();
+  await user.patch("/me", { displayName: 'आशा "Rocket" Rao' });
+  await user.analyse({ tier: "full" });
+  await user.analyse(sideClip({ refuse: "side_required" }));
+  const { analyses } = expectStatus(200, await user.get("/analyses"));
+  assert.equal(analyses.length, 2);
+  for (const row of analyses) {
+    const whole = await user.analysis(row.id);
+    assert.deepEqual({ ...whole, ...row }, whole);
+  }
+});
+
 test("a failure is worded in the report language", async () => {
   const user = await server.signIn();
   await user.patch("/me", { reportLang: "hi" });
@@ -59,6 +72,20 @@ test("one user's batch does not hold up another's first analysis", async () => {
     runsIn(log).map(({ name }) => name),
     ["batch", "newcomer", ...Array(7).fill("batch")],
   );
+});
+
+test("a clip outside the rules is refused and refunded without waiting for its turn", async () => {
+  const [academy, bowler] = [await richUser(), await server.signIn()];
+  const hold = inFolder("ahead");
+  const ahead = [await academy.submit(sideClip({ hold })), await academy.submit(sideClip({ hold }))];
+  const { status, failCode, failClipIndex } = await bowler.analyse(sideClip({ refuse: "not_video" }));
+  assert.deepEqual([status, failCode, failClipIndex], ["failed", "not_video", 0]);
+  assert.equal((await bowler.me()).freePoseAvailable, true);
+
+  const statuses = async (read) => (await Promise.all(ahead.map(({ id }) => read(id)))).map(({ status }) => status);
+  assert.deepEqual(await statuses(academy.analysis), ["tracking", "queued"]);
+  writeFileSync(hold, "");
+  assert.deepEqual(await statuses(academy.settled), ["done", "done"]);
 });
 
 test("correcting a moment changes the measurements, the report and the media, and costs nothing", async () => {

@@ -110,6 +110,4 @@ export const ROUTE_CASES = {
   "POST /chat": owned(async (owner) => ({
     body: { analysisId: (await done(owner)).id, text: "How is my front knee?", today: "2027-01-06" },
   })),
-
-  // More cases go above this line.
 };

@@ -43,8 +43,9 @@ export async function startGooglePlay() {
     const [pack] = purchase?.productLineItem ?? [];
     const [plan] = purchase?.lineItems ?? [];
     const asked = `${request.method} ${resource} ${action}`;
-    if ((pack && asked === "GET productsv2 get") || (plan && asked === "GET subscriptionsv2 get"))
+    if ((pack && asked === "GET productsv2 get") || (plan && asked === "GET subscriptionsv2 get")) {
       return [200, purchase];
+    }
     if (pack && asked === `POST products/${pack.productId} consume`) {
       pack.productOfferDetails.consumptionState = "CONSUMPTION_STATE_CONSUMED";
     } else if (!plan || asked !== `POST subscriptions/${plan.productId} acknowledge`) return [400];

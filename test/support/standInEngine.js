@@ -79,14 +79,13 @@ async function readScript({ path: file }) {
   return JSON.parse(bytes);
 }
 
-async function follow({ log, name = "run", hold, diskFullUntil, crash, refuse }) {
+async function follow({ log, name = "run", hold, diskFullUntil, crash }) {
   if (log) appendFileSync(log, `${name} ${process.pid}\n`);
   if (hold) await waitFor(() => existsSync(hold), "the test to let this run go on");
   if (diskFullUntil && !existsSync(diskFullUntil)) throw Object.assign(new Error("Full"), { code: "disk_full" });
   if (crash === "throw") throw new Error("The stand-in engine was told to throw");
   if (crash === "worker") process.kill(process.ppid, "SIGKILL");
   if (crash) process.kill(process.pid, "SIGKILL");
-  if (refuse) throw Object.assign(new Error(refuse), { name: "ClipRefusal", code: refuse, params: {} });
 }
 
 async function drawClip(outDir, folder, view, events) {
@@ -135,7 +134,13 @@ function measure(clips, values) {
   });
 }
 
+export async function inspectClip(file) {
+  const { refuse } = await readScript({ path: file });
+  if (refuse) throw Object.assign(new Error(refuse), { name: "ClipRefusal", code: refuse, params: {} });
+}
+
 export async function analyseClips({ clips, outDir, arm = "right", onProgress }) {
+  await inspectClip(clips[0].path);
   const script = await readScript(clips[0]);
   onProgress(0.5, "tracking");
   await follow(script);

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
-import { listSessions } from "../../../server/training/sessionStore.js";
+import { listSessions, listTrainingDays } from "../../../server/training/sessionStore.js";
 import { expectError, expectStatus } from "../../support/apiClient.js";
 import { startTestServer } from "../../support/testServer.js";
 import { sessionOn } from "../../support/trainingSessions.js";
@@ -111,12 +111,15 @@ test("a phone that fetches while others write misses nothing", async () => {
   assert.deepEqual(idsOf(seen).sort(), idsOf(sessions).sort());
 });
 
-test("sessions are listed newest first, and from a day on the bowler's own clock", async () => {
+test("sessions are listed newest first, and by their days on the bowler's own clock", async () => {
   const log = ["2025-01-07", "2025-01-06T00:10:00+05:30", "2025-01-05T23:50:00-08:00"].map((when) => sessionOn(when));
   const bowler = await bowlerWith(log[1], log[0], log[2]);
   assert.deepEqual(idsOf((await list(bowler)).sessions), idsOf(log));
   const recent = await listSessions(server.services.db, bowler.id, { fromDay: "2025-01-06" });
   assert.deepEqual(idsOf(recent), idsOf(log.slice(0, 2)));
+  const earlier = await listSessions(server.services.db, bowler.id, { beforeDay: "2025-01-06" });
+  assert.deepEqual(idsOf(earlier), [log[2].id]);
+  assert.deepEqual(await listTrainingDays(server.services.db, bowler.id), ["2025-01-05", "2025-01-06", "2025-01-07"]);
 });
 
 test("another user can neither see, change nor delete a session", async () => {

@@ -4,7 +4,6 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { queryClient } from "./src/api/queryClient";
 import ConfirmModal from "./src/components/ConfirmModal";
-import Toast from "./src/components/Toast";
 import "./src/i18n";
 import RootNavigator from "./src/navigation/RootNavigator";
 
@@ -16,7 +15,6 @@ export default function App() {
           <StatusBar style="dark" />
           <RootNavigator />
           <ConfirmModal />
-          <Toast />
         </QueryClientProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -39,8 +39,11 @@ function nextLookMs({ state: { data, error } }) {
 }
 
 /** One analysis: polled while it is changing, and fetched again before its media links expire. */
-export const useAnalysis = (id) =>
-  useQuery({ ...analysisQuery(id), enabled: Boolean(id), refetchInterval: nextLookMs });
+export function useAnalysis(id) {
+  const query = useQuery({ ...analysisQuery(id), enabled: Boolean(id), refetchInterval: nextLookMs });
+  // The phone may still have a copy of one that has been deleted, or is no longer shared.
+  return query.error?.status === 404 ? { ...query, data: undefined } : query;
+}
 
 const allPages = ({ pages }) => pages.flatMap((page) => page.analyses);
 
@@ -63,6 +66,8 @@ export const useAnalysisList = ({ workspaceId, subjectUserId } = {}) =>
     select: allPages,
     refetchInterval: ({ state }) => (state.data?.pages[0].analyses.some(isUnderWay) ? POLL_MS : false),
   });
+
+export const loadOlder = (list) => list.hasNextPage && list.fetchNextPage({ cancelRefetch: false });
 
 /** Takes an analysis that the server has just changed, and brings lists and balances into line with it. */
 export async function storeAnalysis(analysis) {

@@ -3,7 +3,7 @@ import { Platform } from "react-native";
 const TIMEOUT_MS = 15_000;
 
 /** The server's address. The web build is served by the server itself, so there it may be left unset. */
-export const serverAddress = () =>
+const serverAddress = () =>
   (process.env.EXPO_PUBLIC_API_URL || (Platform.OS === "web" ? location.origin : "")).replace(/\/+$/, "");
 
 /** Makes a path, or a media link from the server, absolute. */
@@ -29,7 +29,7 @@ export function authorise(next) {
   signedIn = next;
 }
 
-export const authHeaders = () => (signedIn ? { Authorization: `Bearer ${signedIn.token}` } : {});
+const authHeaders = () => (signedIn ? { Authorization: `Bearer ${signedIn.token}` } : {});
 
 function queryString(query = {}) {
   const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null);

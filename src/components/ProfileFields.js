@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { ARMS } from "../../rules/profile";
 import SegmentedControl from "./SegmentedControl";
 import TextField from "./TextField";
 
@@ -17,7 +18,7 @@ export default function ProfileFields({ profile, onChange, nameError }) {
       />
       <SegmentedControl
         label={t("account.arm")}
-        options={["right", "left"].map((value) => ({ value, label: t(`account.arms.${value}`) }))}
+        options={ARMS.map((value) => ({ value, label: t(`account.arms.${value}`) }))}
         value={profile.bowlingArm}
         onChange={(bowlingArm) => onChange({ ...profile, bowlingArm })}
       />

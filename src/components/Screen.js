@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { useContext, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
+import { FlatList, KeyboardAvoidingView, RefreshControl, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useOnline } from "../api/queryClient";
 import { classes } from "../utils/classes";
@@ -10,6 +10,7 @@ import AppText from "./AppText";
 import Backdrop from "./Backdrop";
 import IconButton from "./IconButton";
 import Pill from "./Pill";
+import Toast from "./Toast";
 
 const COLUMN = "w-full max-w-[720px] self-center px-4";
 
@@ -37,7 +38,8 @@ function Header({ title, subtitle, right, inTab }) {
 
 /**
  * The frame of every screen: backdrop, safe areas, title, back button, offline mark, and a scrolling column that stays
- * clear of the keyboard. `header` and `footer` stay put. Set `scroll={false}` when the content is a list of its own.
+ * clear of the keyboard. `header` and `footer` stay put. `list`, the props of a FlatList, adds rows of any number
+ * below the content.
  */
 export default function Screen({
   title,
@@ -45,7 +47,7 @@ export default function Screen({
   right,
   header,
   footer,
-  scroll = true,
+  list,
   onRefresh,
   scrollRef,
   scrollProps,
@@ -63,6 +65,12 @@ export default function Screen({
     setRefreshing(true);
     Promise.resolve(onRefresh()).finally(() => setRefreshing(false));
   };
+  const scrolling = {
+    ref: scrollRef,
+    keyboardShouldPersistTaps: "handled",
+    refreshControl: onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />,
+    ...scrollProps,
+  };
 
   return (
     <View aria-hidden={!focused} className="flex-1">
@@ -79,19 +87,22 @@ export default function Screen({
             />
           )}
           {header && <View className={classes(COLUMN, "pb-2")}>{header}</View>}
-          {scroll ? (
-            <ScrollView
-              ref={scrollRef}
-              {...scrollProps}
-              keyboardShouldPersistTaps="handled"
-              contentContainerClassName="grow"
-              refreshControl={onRefresh && <RefreshControl refreshing={refreshing} onRefresh={refresh} />}
-            >
-              <View className={classes(COLUMN, "grow gap-4 pb-6 pt-2", className)}>{children}</View>
-            </ScrollView>
-          ) : (
-            <View className={classes(COLUMN, "flex-1", className)}>{children}</View>
-          )}
+          <View className="flex-1">
+            {list ? (
+              <FlatList
+                {...scrolling}
+                windowSize={7}
+                contentContainerClassName={classes(COLUMN, "gap-2 pb-6 pt-2", className)}
+                ListHeaderComponent={children ? <View className="gap-4">{children}</View> : null}
+                {...list}
+              />
+            ) : (
+              <ScrollView {...scrolling} contentContainerClassName="grow">
+                <View className={classes(COLUMN, "grow gap-4 pb-6 pt-2", className)}>{children}</View>
+              </ScrollView>
+            )}
+            {focused && <Toast />}
+          </View>
           {footer && (
             <View className="border-t border-night/5">
               <View className={classes(COLUMN, "gap-2 pb-3 pt-2")}>{footer}</View>

@@ -1,15 +1,14 @@
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import AppText from "./AppText";
 import IconButton from "./IconButton";
 import Scrim from "./Scrim";
 
-/** A scrolling sheet at the foot of the screen, for a choice or a short form. */
-export default function SheetModal({ visible = true, title, onClose, children }) {
+/** A list to choose from, in a sheet at the foot of the screen. Other props are FlatList's. */
+export default function SheetModal({ title, onClose, ...list }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   return (
     <Scrim onClose={onClose} className="justify-end">
       <View
@@ -22,9 +21,7 @@ export default function SheetModal({ visible = true, title, onClose, children })
           </AppText>
           <IconButton icon="close" label={t("common.close")} onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-3 px-5 pb-6 pt-1">
-          {children}
-        </ScrollView>
+        <FlatList windowSize={7} contentContainerClassName="gap-3 px-5 pb-6 pt-1" {...list} />
       </View>
     </Scrim>
   );

@@ -2,6 +2,7 @@ import { TextInput, View } from "react-native";
 import { colours } from "../theme";
 import { classes } from "../utils/classes";
 import AppText from "./AppText";
+import FieldNote from "./FieldNote";
 
 /** A labelled input with its error beneath it. Other props go to TextInput. */
 export default function TextField({ label, error, hint, className, inputClassName, ...props }) {
@@ -19,13 +20,7 @@ export default function TextField({ label, error, hint, className, inputClassNam
         )}
         {...props}
       />
-      {error ? (
-        <AppText role="alert" tone="error">
-          {error}
-        </AppText>
-      ) : hint ? (
-        <AppText variant="caption">{hint}</AppText>
-      ) : null}
+      <FieldNote error={error} hint={hint} />
     </View>
   );
 }

@@ -8,8 +8,11 @@ import ErrorState from "../components/ErrorState";
 import FirstLaunchScreen from "../screens/FirstLaunchScreen";
 import SignInScreen from "../screens/SignInScreen";
 import { resumeAccount, useAccount } from "../state/account";
+import { useReceiptResending } from "../state/receipts";
+import { useTrainingSync } from "../state/trainingSync";
+import { useUploadQueue } from "../state/uploadQueue";
+import { useFreshBalances } from "../state/useFreshBalances";
 import { colours } from "../theme";
-import { BACKGROUND_WORK } from "./backgroundWork";
 import { STACK_SCREENS } from "./screens";
 import TabNavigator from "./TabNavigator";
 
@@ -19,8 +22,12 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 // In a browser the Back button moves between screens, while the address stays put: other paths belong to the API.
 const LINKING = { prefixes: [], getPathFromState: () => "/", getStateFromPath: () => undefined };
 
-function BackgroundWork({ useWork }) {
-  useWork();
+/** What runs for as long as someone is signed in, whichever screen is open. */
+function BackgroundWork() {
+  useFreshBalances();
+  useUploadQueue();
+  useReceiptResending();
+  useTrainingSync();
   return null;
 }
 
@@ -56,7 +63,7 @@ export default function RootNavigator() {
       linking={LINKING}
       documentTitle={{ formatter: () => t("common.appName") }}
     >
-      {signedIn && BACKGROUND_WORK.map((useWork, position) => <BackgroundWork key={position} useWork={useWork} />)}
+      {signedIn && <BackgroundWork />}
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(screensFor(signedIn, profileComplete)).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -2,18 +2,24 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "../components/Icon";
+import { dismissToast } from "../state/prompts";
 import { colours, shadows, typeScale } from "../theme";
 import { lightTap } from "../utils/haptics";
 import { TABS } from "./screens";
 
 const Tabs = createBottomTabNavigator();
 
+function onTabPress() {
+  lightTap();
+  dismissToast();
+}
+
 export default function TabNavigator() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Tabs.Navigator
-      screenListeners={{ tabPress: lightTap }}
+      screenListeners={{ tabPress: onTabPress }}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,

@@ -1,21 +1,21 @@
+import AcademiesScreen from "../screens/AcademiesScreen";
 import AnalysisDetailScreen from "../screens/AnalysisDetailScreen";
 import AnalysisStatusScreen from "../screens/AnalysisStatusScreen";
+import CoachChatScreen from "../screens/CoachChatScreen";
+import CompareScreen from "../screens/CompareScreen";
+import DeleteAccountScreen from "../screens/DeleteAccountScreen";
 import FilmDeliveryScreen from "../screens/FilmDeliveryScreen";
 import FilmingGuideScreen from "../screens/FilmingGuideScreen";
 import HistoryScreen from "../screens/HistoryScreen";
 import HomeScreen from "../screens/HomeScreen";
 import NewAnalysisScreen from "../screens/NewAnalysisScreen";
-import AcademiesScreen from "../screens/AcademiesScreen";
-import CoachChatScreen from "../screens/CoachChatScreen";
-import CompareScreen from "../screens/CompareScreen";
-import DeleteAccountScreen from "../screens/DeleteAccountScreen";
-import SettingsScreen from "../screens/SettingsScreen";
-import StoreScreen from "../screens/StoreScreen";
-import WorkspaceScreen from "../screens/WorkspaceScreen";
 import SessionFormScreen from "../screens/SessionFormScreen";
 import SessionLoggerScreen from "../screens/SessionLoggerScreen";
+import SettingsScreen from "../screens/SettingsScreen";
+import StoreScreen from "../screens/StoreScreen";
 import TrainingHistoryScreen from "../screens/TrainingHistoryScreen";
 import TrainingWeekScreen from "../screens/TrainingWeekScreen";
+import WorkspaceScreen from "../screens/WorkspaceScreen";
 
 /** The bottom tabs, in order. `label` is a strings key, and `icon` an Ionicon that has an outline twin. */
 export const TABS = [

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { NAME_MAX_LENGTH } from "../../rules/profile";
+import AcademyForm from "../components/academy/AcademyForm";
 import Invitations from "../components/academy/Invitations";
-import OneFieldForm from "../components/academy/OneFieldForm";
 import EmptyState from "../components/EmptyState";
 import GlassCard from "../components/GlassCard";
 import ListRow from "../components/ListRow";
@@ -35,7 +35,7 @@ export default function AcademiesScreen({ navigation }) {
                 ))}
               </GlassCard>
             )}
-            <OneFieldForm
+            <AcademyForm
               field="name"
               label={t("academy.name")}
               action={t("academy.create")}

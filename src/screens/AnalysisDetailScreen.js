@@ -1,23 +1,24 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SAMPLE_ID, useAnalysis } from "../api/analyses";
-import { useAnalysisCaption } from "../components/analysis/AnalysisRow";
-import AppText from "../components/AppText";
+import { useAnalysisCaption } from "../components/analysis/useAnalysisCaption";
 import ClipChoice from "../components/detail/ClipChoice";
 import DetailTabs, { isLocked } from "../components/detail/DetailTabs";
 import KeyFramesTab from "../components/detail/KeyFramesTab";
 import MeasurementsTab from "../components/detail/MeasurementsTab";
 import { useTabScroll } from "../components/detail/useTabScroll";
-import EmptyState from "../components/EmptyState";
 import ErrorState from "../components/ErrorState";
-import GlassCard from "../components/GlassCard";
 import IconButton from "../components/IconButton";
+import MedicalNote from "../components/MedicalNote";
 import Notice from "../components/Notice";
 import ClipStudy from "../components/player/ClipStudy";
 import QueryState from "../components/QueryState";
+import AnalysisActions from "../components/report/AnalysisActions";
+import PlanTab from "../components/report/PlanTab";
+import ReportTab from "../components/report/ReportTab";
+import UpgradePrompt from "../components/report/UpgradePrompt";
 import Screen from "../components/Screen";
 import ProgressCard from "../components/status/ProgressCard";
-import { DETAIL_ACTIONS, DETAIL_TABS } from "../slots";
 import { deleteAnalysis } from "../state/analysisActions";
 import { failureText } from "../utils/failureText";
 
@@ -29,8 +30,7 @@ function CorrectionNotice({ correction }) {
   return <Notice tone="warning" title={t("detail.notMoved")} text={failureText({ code: correction.failCode })} />;
 }
 
-function OpenTab({ analysis, tab, cue, onCue, onShow, renewLinks, onFilm }) {
-  const { t } = useTranslation();
+function OpenTab({ analysis, tab, cue, onCue, onShow, renewLinks, scrollToTop }) {
   const { clipIndex } = cue;
   if (tab === "measurements") return <MeasurementsTab analysis={analysis} onShow={onShow} />;
   if (tab === "video" || tab === "keyFrames") {
@@ -39,26 +39,13 @@ function OpenTab({ analysis, tab, cue, onCue, onShow, renewLinks, onFilm }) {
         <ClipChoice clips={analysis.clips} clipIndex={clipIndex} onChange={(chosen) => onCue({ clipIndex: chosen })} />
         {tab === "keyFrames" && <KeyFramesTab analysis={analysis} clipIndex={clipIndex} onShow={onShow} />}
         {tab === "video" && analysis.clips[clipIndex].overlayUrl && (
-          <ClipStudy key={clipIndex} {...{ analysis, clipIndex, cue, renewLinks }} />
+          <ClipStudy key={clipIndex} {...{ analysis, clipIndex, cue, renewLinks, scrollToTop }} />
         )}
       </>
     );
   }
-  if (analysis.sample && isLocked(tab, analysis)) {
-    return (
-      <GlassCard>
-        <EmptyState
-          icon="lock-closed"
-          tone="pro"
-          title={t("detail.locked")}
-          text={t("newAnalysis.includes.full")}
-          action={{ label: t("home.film"), icon: "videocam", onPress: onFilm }}
-        />
-      </GlassCard>
-    );
-  }
-  const Tab = DETAIL_TABS[isLocked(tab, analysis) ? "locked" : tab];
-  return <Tab analysis={analysis} tab={tab} />;
+  if (isLocked(tab, analysis)) return <UpgradePrompt analysis={analysis} tab={tab} />;
+  return tab === "report" ? <ReportTab analysis={analysis} /> : <PlanTab analysis={analysis} />;
 }
 
 export default function AnalysisDetailScreen({ navigation, route }) {
@@ -68,8 +55,7 @@ export default function AnalysisDetailScreen({ navigation, route }) {
   const { scrollRef, scrollProps, switchTab } = useTabScroll();
   const [tab, setTab] = useState(route.params.tab ?? "video");
   const [cue, setCue] = useState({ clipIndex: 0 });
-  const gone = query.error?.status === 404;
-  const analysis = gone ? undefined : query.data;
+  const analysis = query.data;
   const caption = useAnalysisCaption(analysis);
   const sample = id === SAMPLE_ID;
 
@@ -95,12 +81,10 @@ export default function AnalysisDetailScreen({ navigation, route }) {
           onCue={setCue}
           onShow={show}
           renewLinks={query.refetch}
-          onFilm={() => navigation.replace("NewAnalysis")}
+          scrollToTop={() => scrollRef.current.scrollTo({ y: 0 })}
         />
-        {!sample && DETAIL_ACTIONS.map((Actions, position) => <Actions key={position} analysis={analysis} />)}
-        <AppText variant="caption" className="px-2 text-center">
-          {t("common.medical")}
-        </AppText>
+        {!sample && <AnalysisActions analysis={analysis} />}
+        <MedicalNote />
       </>
     );
   }
@@ -120,7 +104,7 @@ export default function AnalysisDetailScreen({ navigation, route }) {
       scrollProps={scrollProps}
       className="gap-3"
     >
-      <QueryState query={{ ...query, data: analysis }}>{content}</QueryState>
+      <QueryState query={query}>{content}</QueryState>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { isUnderWay, useAnalysis } from "../api/analyses";
+import { useAnalysis } from "../api/analyses";
 import KeyFrameStrip from "../components/analysis/KeyFrameStrip";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
@@ -12,7 +12,7 @@ import Failure from "../components/status/Failure";
 import ProgressCard from "../components/status/ProgressCard";
 import StatusSteps from "../components/status/StatusSteps";
 import Uploading from "../components/status/Uploading";
-import { cancelAnalysis, deleteAnalysis, discardUpload } from "../state/analysisActions";
+import { removalOf } from "../state/analysisActions";
 import { useClipOutbox, useUploadProgress } from "../state/clipOutbox";
 import { coverageOf } from "../utils/measurementLook";
 
@@ -65,7 +65,7 @@ export default function AnalysisStatusScreen({ navigation, route }) {
   const madeId = useUploadProgress((all) => all[uploadKey]?.analysisId);
   const id = givenId ?? upload?.analysisId ?? madeId;
   const query = useAnalysis(id);
-  const analysis = query.error?.status === 404 ? undefined : query.data;
+  const analysis = query.data;
 
   const refusal = upload?.refusal;
   const refusalOnOpening = useRef(refusal);
@@ -83,20 +83,12 @@ export default function AnalysisStatusScreen({ navigation, route }) {
           onPress={() => navigation.replace("AnalysisDetail", { id })}
         />
       );
-    if (analysis ? !analysis.canChange : !upload || id) return null;
-    if (analysis && isUnderWay(analysis))
-      return (
-        <Button variant="plain" tone="error" label={t("status.cancel.confirm")} onPress={() => cancelAnalysis(id)} />
-      );
-    const remove = async () => (await (id ? deleteAnalysis(id) : discardUpload(uploadKey))) && navigation.goBack();
-    return (
-      <Button
-        variant="plain"
-        tone="error"
-        label={t(id ? "status.delete.confirm" : "status.discard.confirm")}
-        onPress={remove}
-      />
-    );
+    const removable = analysis ? analysis.canChange : upload && !id;
+    if (!removable) return null;
+    const { kind, run } = removalOf(analysis ?? { uploadKey });
+    // A cancelled analysis is still there, to be retried.
+    const remove = async () => (await run()) && kind !== "cancel" && navigation.goBack();
+    return <Button variant="plain" tone="error" label={t(`status.${kind}.confirm`)} onPress={remove} />;
   }
 
   return (
@@ -104,7 +96,7 @@ export default function AnalysisStatusScreen({ navigation, route }) {
       {analysis || upload ? (
         <Progress analysis={analysis} upload={upload} />
       ) : id ? (
-        <QueryState query={{ ...query, data: undefined }} />
+        <QueryState query={query} />
       ) : (
         <ErrorState error={{ code: "not_found" }} />
       )}

@@ -1,25 +1,36 @@
 import { useMutation } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useRef, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { chatMessagesLeft } from "../../rules/chat";
 import { useAnalysis } from "../api/analyses";
 import { askCoach, useChatThread } from "../api/coach";
-import { useAnalysisCaption } from "../components/analysis/AnalysisRow";
-import AppText from "../components/AppText";
+import { useAnalysisCaption } from "../components/analysis/useAnalysisCaption";
 import Button from "../components/Button";
-import Bubble from "../components/chat/Bubble";
 import Composer from "../components/chat/Composer";
 import ProPrompt from "../components/chat/ProPrompt";
+import { useThreadList } from "../components/chat/useThreadList";
 import EmptyState from "../components/EmptyState";
-import Notice from "../components/Notice";
+import ErrorNotice from "../components/ErrorNotice";
+import MedicalNote from "../components/MedicalNote";
 import QueryState from "../components/QueryState";
 import Caution from "../components/report/Caution";
 import Screen from "../components/Screen";
-import { errorText } from "../i18n/errorText";
 import { useUser } from "../state/account";
 
 const SUGGESTIONS = ["knee", "pace", "food"];
+
+function Welcome({ onSuggest }) {
+  const { t } = useTranslation();
+  const suggestions = onSuggest ? SUGGESTIONS.map((key) => t(`coach.chat.suggestions.${key}`)) : [];
+  return (
+    <EmptyState icon="chatbubbles" title={t("coach.chat.emptyTitle")} text={t("coach.chat.emptyText")}>
+      {suggestions.map((text) => (
+        <Button key={text} variant="tinted" className="self-stretch" label={text} onPress={() => onSuggest(text)} />
+      ))}
+    </EmptyState>
+  );
+}
 
 /** A thread about `route.params.analysisId`, or the general thread. */
 export default function CoachChatScreen({ route }) {
@@ -28,7 +39,6 @@ export default function CoachChatScreen({ route }) {
   const caption = useAnalysisCaption(useAnalysis(analysisId).data);
   const thread = useChatThread(analysisId);
   const left = chatMessagesLeft(useUser());
-  const scrollRef = useRef(null);
   const [draft, setDraft] = useState("");
   const asking = useMutation({
     mutationFn: askCoach,
@@ -45,33 +55,23 @@ export default function CoachChatScreen({ route }) {
     setDraft("");
   }
 
-  function conversation(stored) {
-    const waiting = [
-      { id: "asked", role: "user", text: asking.variables?.text },
-      { id: "thinking", role: "coach", text: t("coach.chat.thinking") },
-    ];
-    const messages = asking.isPending ? [...stored, ...waiting] : stored;
-    // A long reply is read from its top, so the latest question is scrolled to, not the end.
-    const reveal = ({ nativeEvent }) => scrollRef.current?.scrollTo({ y: nativeEvent.layout.y - 8, animated: false });
-    if (messages.length > 0) {
-      return messages.map(({ id, role, text }, index) => (
-        <Bubble key={id} {...{ role, text }} onLayout={index === messages.length - 2 ? reveal : undefined} />
-      ));
-    }
-    return (
-      <EmptyState icon="chatbubbles" title={t("coach.chat.emptyTitle")} text={t("coach.chat.emptyText")}>
-        {left > 0 &&
-          SUGGESTIONS.map((key) => t(`coach.chat.suggestions.${key}`)).map((text) => (
-            <Button key={text} variant="tinted" className="self-stretch" label={text} onPress={() => setDraft(text)} />
-          ))}
-      </EmptyState>
-    );
-  }
+  const waiting = [
+    { id: "asked", role: "user", text: asking.variables?.text },
+    { id: "thinking", role: "coach", text: t("coach.chat.thinking") },
+  ];
+  const messages = [...(thread.data ?? []), ...(asking.isPending ? waiting : [])];
+  const cautions = (
+    <>
+      <Caution />
+      <MedicalNote />
+    </>
+  );
+  const threadList = useThreadList(messages, cautions);
 
   const footer =
     left > 0 ? (
       <>
-        {asking.error && <Notice tone="error" text={errorText(asking.error)} />}
+        <ErrorNotice error={asking.error} />
         <Composer {...{ draft, left }} busy={asking.isPending} onChange={setDraft} onSend={send} />
       </>
     ) : (
@@ -79,12 +79,13 @@ export default function CoachChatScreen({ route }) {
     );
 
   return (
-    <Screen title={t("coach.chat.title")} subtitle={caption} {...{ footer, scrollRef }} className="gap-2">
-      <QueryState query={thread}>{conversation}</QueryState>
-      <Caution />
-      <AppText variant="caption" className="px-2 text-center">
-        {t("common.medical")}
-      </AppText>
+    <Screen title={t("coach.chat.title")} subtitle={caption} footer={footer} {...threadList}>
+      {messages.length === 0 && (
+        <>
+          <QueryState query={thread}>{() => <Welcome onSuggest={left > 0 ? setDraft : undefined} />}</QueryState>
+          {cautions}
+        </>
+      )}
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { useManageSubscription } from "../billing/useManageSubscription";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
+import ErrorNotice from "../components/ErrorNotice";
 import GlassCard from "../components/GlassCard";
 import Notice from "../components/Notice";
 import Screen from "../components/Screen";
-import { errorText } from "../i18n/errorText";
 import { useUser } from "../state/account";
 import { deleteAccount } from "../state/deleteAccount";
 import { askToConfirm } from "../state/prompts";
@@ -26,7 +26,7 @@ export default function DeleteAccountScreen() {
 
   const footer = (
     <>
-      {error && <Notice tone="error" text={errorText(error)} />}
+      <ErrorNotice error={error} />
       <Button tone="error" label={t("settings.deleteMine")} busy={isPending} onPress={confirm} />
     </>
   );
@@ -39,12 +39,12 @@ export default function DeleteAccountScreen() {
         </Notice>
       )}
       <GlassCard>
-        <AppText variant="heading">{t("settings.goes")}</AppText>
+        <AppText variant="section">{t("settings.goes")}</AppText>
         <AppText>{t("settings.goesText")}</AppText>
         {ownsAcademy && <AppText>{t("settings.goesAcademy")}</AppText>}
       </GlassCard>
       <GlassCard>
-        <AppText variant="heading">{t("settings.stays")}</AppText>
+        <AppText variant="section">{t("settings.stays")}</AppText>
         <AppText>{t("settings.staysText")}</AppText>
       </GlassCard>
     </Screen>

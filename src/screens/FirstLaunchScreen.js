@@ -3,13 +3,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
+import ErrorNotice from "../components/ErrorNotice";
 import GlassCard from "../components/GlassCard";
 import Notice from "../components/Notice";
 import ProfileFields from "../components/ProfileFields";
 import Screen from "../components/Screen";
 import SegmentedControl from "../components/SegmentedControl";
 import { LANGUAGES } from "../i18n";
-import { errorText } from "../i18n/errorText";
 import { setAppLanguage, signOut, updateProfile, useUser } from "../state/account";
 import { nameProblem } from "../utils/nameProblem";
 
@@ -38,7 +38,7 @@ export default function FirstLaunchScreen() {
       footer={<Button label={t("common.continue")} busy={save.isPending} onPress={submit} />}
     >
       <AppText>{t("account.welcomeText")}</AppText>
-      {save.error && <Notice tone="error" text={errorText(save.error)} />}
+      <ErrorNotice error={save.error} />
       <GlassCard className="gap-4">
         <ProfileFields profile={profile} onChange={setProfile} nameError={tried ? nameError : undefined} />
         <SegmentedControl

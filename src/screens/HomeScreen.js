@@ -1,5 +1,7 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
+import Invitations from "../components/academy/Invitations";
+import WorkspaceSwitcher from "../components/academy/WorkspaceSwitcher";
 import AnalysisRow from "../components/analysis/AnalysisRow";
 import Button from "../components/Button";
 import Balances from "../components/home/Balances";
@@ -7,16 +9,16 @@ import FirstDeliveryCard from "../components/home/FirstDeliveryCard";
 import LatestAnalysisCard from "../components/home/LatestAnalysisCard";
 import QueryState from "../components/QueryState";
 import Screen from "../components/Screen";
-import { HOME_CARDS, HOME_TOP } from "../slots";
+import HomeWeekCard from "../components/training/HomeWeekCard";
 import { refreshUser, useUser } from "../state/account";
 import { routeTo, useAnalysisFeed } from "../state/useAnalysisFeed";
 import { formatDate } from "../utils/dates";
-
-const showAll = (components) => components.map((Card, position) => <Card key={position} />);
+import { useToday } from "../utils/useClock";
 
 export default function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { displayName } = useUser();
+  const today = useToday();
   const feed = useAnalysisFeed();
   const [newest] = feed.data ?? [];
   const newestDone = feed.data?.find(({ status }) => status === "done");
@@ -31,11 +33,12 @@ export default function HomeScreen({ navigation }) {
   return (
     <Screen
       title={t("home.greeting", { name: displayName.split(" ")[0] })}
-      subtitle={formatDate(new Date(), "EEEE, d MMMM")}
+      subtitle={formatDate(today, "EEEE, d MMMM")}
       onRefresh={() => Promise.all([feed.refetch(), refreshUser()])}
       className="gap-3"
     >
-      {showAll(HOME_TOP)}
+      <WorkspaceSwitcher />
+      <Invitations />
       <QueryState query={feed}>
         {() => (
           <>
@@ -48,7 +51,7 @@ export default function HomeScreen({ navigation }) {
       {(newest || (feed.isError && !feed.data)) && (
         <Button icon="videocam" label={t("home.film")} onPress={() => navigation.navigate("NewAnalysis")} />
       )}
-      {showAll(HOME_CARDS)}
+      <HomeWeekCard />
       <Balances />
     </Screen>
   );

@@ -3,19 +3,19 @@ import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { whoPays, whyUnpaid } from "../../rules/payment";
+import { bestTier, costOf } from "../billing/analysisCost";
+import AudienceNote from "../components/academy/AudienceNote";
+import ScopePicker from "../components/academy/ScopePicker";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
 import IconButton from "../components/IconButton";
 import ClipSlot from "../components/newAnalysis/ClipSlot";
-import TierChoice, { costOf } from "../components/newAnalysis/TierChoice";
+import TierChoice from "../components/newAnalysis/TierChoice";
 import Screen from "../components/Screen";
-import { NEW_ANALYSIS_NOTES, ScopePicker, useAnalysisScope } from "../slots";
 import { refreshUser, useAccount, useUser } from "../state/account";
 import { setIntake, useClipIntake } from "../state/clipIntake";
 import { SLOT_VIEWS, submitDraft, useClipOutbox } from "../state/clipOutbox";
-
-// Once the free one is used, a full analysis never costs more than a pose one, unless Pro's ten have run out.
-const bestTier = (user) => (whoPays("pose", user) === whoPays("full", user) && whoPays("full", user) ? "full" : "pose");
+import { useAnalysisScope } from "../state/workspaces";
 
 export default function NewAnalysisScreen({ navigation }) {
   const { t } = useTranslation();
@@ -70,11 +70,9 @@ export default function NewAnalysisScreen({ navigation }) {
       footer={
         <>
           <View>
-            {NEW_ANALYSIS_NOTES.map((Note, position) => (
-              <Note key={position} />
-            ))}
+            <AudienceNote />
             <AppText variant="caption" className="text-center">
-              {costOf(t, tier, user).sentence}
+              {costOf(tier, user).sentence}
             </AppText>
           </View>
           <Button
@@ -91,9 +89,7 @@ export default function NewAnalysisScreen({ navigation }) {
       {showSlot("side")}
       <TierChoice tier={tier} user={user} onChange={setTier} />
       <View className="gap-2">
-        <AppText role="heading" variant="subheading">
-          {t("newAnalysis.moreViews")}
-        </AppText>
+        <AppText variant="section">{t("newAnalysis.moreViews")}</AppText>
         {Object.keys(SLOT_VIEWS)
           .filter((slot) => slot !== "side")
           .map(showSlot)}

@@ -1,12 +1,11 @@
-import { usePreventRemove } from "@react-navigation/native";
 import { randomUUID } from "expo-crypto";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { blankSession, formOf, readSessionForm } from "../../rules/sessionForm";
 import { SESSION_LIMITS } from "../../rules/trainingSession";
-import AppText from "../components/AppText";
 import Button from "../components/Button";
+import FieldNote from "../components/FieldNote";
 import IconButton from "../components/IconButton";
 import Notice from "../components/Notice";
 import Screen from "../components/Screen";
@@ -14,33 +13,14 @@ import TextField from "../components/TextField";
 import EffortPicker from "../components/training/EffortPicker";
 import StartPicker from "../components/training/StartPicker";
 import TypePicker from "../components/training/TypePicker";
-import { askToConfirm, showToast } from "../state/prompts";
+import { useLeaveGuard } from "../components/training/useLeaveGuard";
+import { showToast } from "../state/prompts";
 import { clearTimer } from "../state/sessionTimer";
 import { deleteSession, restoreSession, saveSession, useTrainingLog } from "../state/trainingLog";
 
 function sessionToOpen({ id, day, draft }) {
   const logged = useTrainingLog.getState().sessions.find((session) => session.id === id);
   return logged ?? { ...blankSession(randomUUID(), new Date(), day), ...draft };
-}
-
-/** Asks before leaving with changes. Returns `leave(go)`, which goes without asking. */
-function useLeaveGuard(navigation, changed) {
-  const { t } = useTranslation();
-  const finished = useRef(false);
-  usePreventRemove(changed, async ({ data }) => {
-    const question = {
-      tone: "error",
-      title: t("training.form.leaveTitle"),
-      confirmLabel: t("training.discard"),
-      cancelLabel: t("training.form.keepEditing"),
-    };
-    if (finished.current || (await askToConfirm(question))) navigation.dispatch(data.action);
-  });
-  return (go) => {
-    if (finished.current) return;
-    finished.current = true;
-    go();
-  };
 }
 
 /** Edits the session `params.id`, or adds one: on `params.day`, or from `params.draft`, which is `timed` or not. */
@@ -91,11 +71,7 @@ export default function SessionFormScreen({ navigation, route: { params = {} } }
   const start = (
     <View className="gap-1.5">
       <StartPicker day={form.day} time={form.time} onChange={change} />
-      {errorFor("startedAt") && (
-        <AppText role="alert" tone="error">
-          {errorFor("startedAt")}
-        </AppText>
-      )}
+      <FieldNote error={errorFor("startedAt")} />
     </View>
   );
 

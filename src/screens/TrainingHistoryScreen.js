@@ -1,11 +1,11 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { View } from "react-native";
 import { trainingCsv } from "../../rules/trainingCsv";
 import { sessionsByWeek, totalsOf } from "../../rules/trainingWeek";
 import AppText from "../components/AppText";
-import EmptyState from "../components/EmptyState";
 import Button from "../components/Button";
+import EmptyState from "../components/EmptyState";
 import GlassCard from "../components/GlassCard";
 import Screen from "../components/Screen";
 import SessionRow from "../components/training/SessionRow";
@@ -17,11 +17,9 @@ import { useToday } from "../utils/useClock";
 
 function Week({ week: { monday, sessions }, today }) {
   return (
-    <GlassCard className="mb-4">
+    <GlassCard>
       <View>
-        <AppText role="heading" variant="subheading">
-          {weekName(monday, today) ?? weekRangeText(monday, today)}
-        </AppText>
+        <AppText variant="section">{weekName(monday, today) ?? weekRangeText(monday, today)}</AppText>
         <AppText variant="caption">{totalsText(totalsOf(sessions))}</AppText>
       </View>
       {sessions.map((session) => (
@@ -48,26 +46,22 @@ export default function TrainingHistoryScreen() {
     <Screen
       title={t("training.history.all")}
       subtitle={t("training.units.sessions", { count: sessions.length })}
-      scroll={false}
-      className="px-0"
+      className="gap-4"
+      list={{
+        data: weeks,
+        keyExtractor: (week) => week.monday,
+        renderItem: ({ item }) => <Week week={item} today={today} />,
+        initialNumToRender: 2,
+        maxToRenderPerBatch: 2,
+        ListEmptyComponent: (
+          <EmptyState icon="stopwatch" title={t("training.empty.title")} text={t("training.empty.text")} />
+        ),
+      }}
       footer={
         sessions.length > 0 && (
           <Button variant="tinted" icon="share-outline" label={t("training.history.export")} onPress={exportLog} />
         )
       }
-    >
-      <FlatList
-        data={weeks}
-        keyExtractor={(week) => week.monday}
-        renderItem={({ item }) => <Week week={item} today={today} />}
-        initialNumToRender={3}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        contentContainerClassName="px-4 pt-2"
-        ListEmptyComponent={
-          <EmptyState icon="stopwatch" title={t("training.empty.title")} text={t("training.empty.text")} />
-        }
-      />
-    </Screen>
+    />
   );
 }

@@ -1,54 +1,57 @@
 import { useTranslation } from "react-i18next";
-import MemberList from "../components/academy/MemberList";
-import OneFieldForm from "../components/academy/OneFieldForm";
+import AcademyForm from "../components/academy/AcademyForm";
+import MemberRow from "../components/academy/MemberRow";
 import { useRemoval } from "../components/academy/useRemoval";
 import AppText from "../components/AppText";
 import Button from "../components/Button";
 import EmptyState from "../components/EmptyState";
 import GlassCard from "../components/GlassCard";
 import ListRow from "../components/ListRow";
+import { EMAIL_INPUT } from "../components/OneFieldForm";
 import QueryState from "../components/QueryState";
 import Screen from "../components/Screen";
 import { useUser } from "../state/account";
 import { showToast } from "../state/prompts";
-import { useWorkspaces } from "../state/workspaces";
+import { activeMembers, useWorkspaces } from "../state/workspaces";
 
-function AsOwner({ academy, onGone }) {
+function AsOwner({ academy, onGone, ...screen }) {
   const { t } = useTranslation();
   const close = useRemoval({ kind: "close", name: academy.name, path: `/${academy.id}`, onSuccess: onGone });
+  const list = {
+    data: academy.members,
+    renderItem: ({ item }) => <MemberRow member={item} />,
+    ListEmptyComponent: <AppText>{t("academy.noMembers")}</AppText>,
+    ListFooterComponent: <Button variant="plain" {...close} />,
+  };
   return (
-    <>
-      <OneFieldForm
+    <Screen {...screen} list={list}>
+      <AcademyForm
+        {...EMAIL_INPUT}
         path={`/${academy.id}/invites`}
         field="email"
         label={t("academy.inviteEmail")}
         hint={t("academy.inviteHint")}
         action={t("academy.invite")}
         errorTexts={{ invalid_request: t("account.emailInvalid"), rate_limited: t("academy.tooMany") }}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onDone={({ invitedEmail }) => showToast(t("academy.inviteSent", { email: invitedEmail }))}
       />
-      <MemberList academy={academy} />
-      <Button variant="plain" {...close} />
-    </>
+      <AppText variant="section">{t("academy.members", { number: activeMembers(academy).length })}</AppText>
+    </Screen>
   );
 }
 
-function AsMember({ academy, onGone }) {
+function AsMember({ academy, onGone, ...screen }) {
   const { t } = useTranslation();
   const path = `/${academy.id}/members/${useUser().id}`;
   const leave = useRemoval({ kind: "leave", name: academy.name, path, onSuccess: onGone });
   return (
-    <>
+    <Screen {...screen}>
       <GlassCard>
         {academy.ownerName && <ListRow icon="person" title={academy.ownerName} subtitle={t("academy.owner")} />}
         <AppText>{t("academy.memberText")}</AppText>
       </GlassCard>
       <Button variant="tinted" {...leave} />
-    </>
+    </Screen>
   );
 }
 
@@ -57,21 +60,15 @@ export default function WorkspaceScreen({ route, navigation }) {
   const { t } = useTranslation();
   const workspaces = useWorkspaces();
   const academy = workspaces.data?.academies.find(({ id }) => id === route.params.id);
-  const Body = academy?.role === "owner" ? AsOwner : AsMember;
+  const screen = { title: academy?.name ?? t("academy.workspace"), onRefresh: workspaces.refetch };
+  if (academy?.role === "owner") return <AsOwner {...screen} academy={academy} onGone={navigation.goBack} />;
+  if (academy) return <AsMember {...screen} academy={academy} onGone={navigation.goBack} />;
+
+  const back = { label: t("common.back"), onPress: navigation.goBack };
   return (
-    <Screen title={academy?.name ?? t("academy.workspace")} onRefresh={workspaces.refetch}>
+    <Screen {...screen}>
       <QueryState query={workspaces}>
-        {() =>
-          academy ? (
-            <Body academy={academy} onGone={navigation.goBack} />
-          ) : (
-            <EmptyState
-              icon="people"
-              title={t("academy.gone")}
-              action={{ label: t("common.back"), onPress: navigation.goBack }}
-            />
-          )
-        }
+        {() => <EmptyState icon="people" title={t("academy.gone")} action={back} />}
       </QueryState>
     </Screen>
   );

@@ -58,6 +58,8 @@ export async function resumeAccount() {
   }
 }
 
+export const requestCode = (email) => api("/auth/email-code", { method: "POST", body: { email: email.trim() } });
+
 /** Takes the server's answer to a sign-in. A new user keeps the language that they chose on the Sign-in screen. */
 export async function signIn({ token, user }) {
   await writeToken(token);

@@ -1,9 +1,8 @@
-import { forgetAnalysis, storeAnalysis } from "../api/analyses";
+import { forgetAnalysis, isUnderWay, storeAnalysis } from "../api/analyses";
 import { api } from "../api/client";
 import i18n from "../i18n";
-import { errorText } from "../i18n/errorText";
 import { changeUpload, findUpload, removeUpload } from "./clipOutbox";
-import { askToConfirm, showToast } from "./prompts";
+import { askToConfirm, showError } from "./prompts";
 
 const uploadOf = (id) => findUpload((upload) => upload.analysisId === id);
 
@@ -22,12 +21,12 @@ async function onceConfirmed(subject, icon, act) {
     await act();
     return true;
   } catch (error) {
-    showToast(errorText(error));
+    showError(error);
     return false;
   }
 }
 
-export const cancelAnalysis = (id) =>
+const cancelAnalysis = (id) =>
   onceConfirmed("cancel", "stop-circle", async () => {
     await storeAnalysis(await api(`/analyses/${id}/cancel`, { method: "POST" }));
     const upload = uploadOf(id);
@@ -43,13 +42,20 @@ export const deleteAnalysis = (id) =>
   });
 
 /** For an upload that the server has not yet made an analysis of. */
-export const discardUpload = (key) =>
+const discardUpload = (key) =>
   onceConfirmed("discard", "trash", async () => {
     // The connection may have come back while the question was on screen.
     const upload = findUpload((candidate) => candidate.key === key);
     if (upload?.analysisId) await api(`/analyses/${upload.analysisId}`, { method: "DELETE" });
     if (upload) await removeUpload(upload);
   });
+
+/** The way to be rid of an analysis, or of an upload that has only its `uploadKey`. `kind` names its words. */
+export function removalOf({ id, status, uploadKey }) {
+  if (!id) return { kind: "discard", run: () => discardUpload(uploadKey) };
+  if (isUnderWay({ status })) return { kind: "cancel", run: () => cancelAnalysis(id) };
+  return { kind: "delete", run: () => deleteAnalysis(id) };
+}
 
 /** Runs a failed analysis again, or sets a refused upload going. */
 export async function retry({ analysis, upload }) {

@@ -3,10 +3,9 @@ import { api } from "../api/client";
 import { useOnline } from "../api/queryClient";
 import { billing } from "../billing";
 import i18n from "../i18n";
-import { errorText } from "../i18n/errorText";
 import { setUser } from "./account";
 import { createAccountStore } from "./accountStore";
-import { showToast } from "./prompts";
+import { showError, showToast } from "./prompts";
 
 const FIRST_WAIT_MS = 5000;
 const LONGEST_WAIT_MS = 300_000;
@@ -63,7 +62,7 @@ export function submitPurchases(purchases) {
 
 export async function resendReceipts() {
   const { paid, refusals } = await sendRound(useReceipts.getState().waiting);
-  if (refusals.length > 0) showToast(errorText(refusals[0]));
+  if (refusals.length > 0) showError(refusals[0]);
   else if (paid > 0) showToast(i18n.t("store.added"));
 }
 

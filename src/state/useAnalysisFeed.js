@@ -1,8 +1,7 @@
-import { useFocusEffect } from "@react-navigation/native";
-import { useCallback } from "react";
 import { useAnalysisList } from "../api/analyses";
-import { useAnalysisScope } from "../slots";
+import { useRefetchOnFocus } from "../api/useRefetchOnFocus";
 import { useClipOutbox } from "./clipOutbox";
+import { useAnalysisScope } from "./workspaces";
 
 const asSummary = ({ key, createdAt, request, refusal }) => ({
   uploadKey: key,
@@ -16,8 +15,7 @@ const asSummary = ({ key, createdAt, request, refusal }) => ({
 export function useAnalysisFeed() {
   const query = useAnalysisList(useAnalysisScope());
   const uploads = useClipOutbox((outbox) => outbox.uploads);
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(query);
 
   const unsent = uploads
     .filter((upload) => !upload.analysisId)

@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import { api } from "../api/client";
 import { queryClient } from "../api/queryClient";
 import { useUser } from "./account";
@@ -45,16 +45,12 @@ export function useAnalysisScope() {
   return { workspaceId: academy?.id ?? personalWorkspaceId, subjectUserId: bowler?.userId };
 }
 
-/** A call under /workspaces: `mutate({ path, method?, body? })`. It is pending until the workspaces are fresh again. */
-export const useWorkspaceChange = (options) =>
-  useMutation({
-    ...options,
-    async mutationFn({ path = "", method = "POST", body }) {
-      try {
-        return await api(`/workspaces${path}`, { method, body });
-      } finally {
-        queryClient.invalidateQueries({ queryKey: ["analyses"] });
-        await queryClient.invalidateQueries({ queryKey: ["workspaces"] });
-      }
-    },
-  });
+/** A call under /workspaces. It settles once the workspaces are fresh again. */
+export async function changeWorkspaces({ path = "", method = "POST", body }) {
+  try {
+    return await api(`/workspaces${path}`, { method, body });
+  } finally {
+    queryClient.invalidateQueries({ queryKey: ["analyses"] });
+    await queryClient.invalidateQueries({ queryKey: ["workspaces"] });
+  }
+}

@@ -15,6 +15,7 @@ import NewAnalysisScreen from "../../src/screens/NewAnalysisScreen";
 import { useClipOutbox } from "../../src/state/clipOutbox";
 import { pickFromLibrary } from "../../src/utils/clips/phoneLibrary";
 import { disk } from "./support/phoneFiles";
+import { press } from "./support/press";
 import { signInAs } from "./support/signedIn";
 
 const mockPhone = {};
@@ -66,7 +67,6 @@ jest.mock("react-native-vision-camera", () => ({
 
 const SLOW_MOTION = readFileSync("assets/sample/delivery.mp4");
 const Stack = createNativeStackNavigator();
-const press = async (name) => fireEvent.press(await screen.findByRole("button", { name }));
 let accounts = 0;
 
 async function openFilming() {

@@ -1,14 +1,12 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { billing } from "../../src/billing";
-import { signIn, signOut, useAccount } from "../../src/state/account";
+import { signOut, useAccount } from "../../src/state/account";
 import { deleteAccount } from "../../src/state/deleteAccount";
 import { resendReceipts, submitPurchases, useReceiptResending, useReceipts } from "../../src/state/receipts";
+import { answer, refusal, signInAs } from "./support/signedIn";
 
 const PURCHASE = { store: "apple", productId: "credits_5", receipt: "signed" };
-const answer = (status, body) => ({ status, ok: status < 400, text: async () => JSON.stringify(body) });
-const refusal = (status, code) => answer(status, { error: { code } });
-const enter = (id) => signIn({ token: `token of ${id}`, user: { id, email: `${id}@example.com`, credits: 0 } });
 const waiting = () => useReceipts.getState().waiting;
 const purchasesSent = () => fetch.mock.calls.filter(([url]) => url.endsWith("/purchases"));
 
@@ -16,7 +14,7 @@ beforeEach(async () => {
   global.fetch = jest.fn(async () => answer(200, { id: "asha", credits: 5 }));
   billing.finish = jest.fn();
   await AsyncStorage.clear();
-  await enter("asha");
+  await signInAs("asha");
 });
 
 test.each([
@@ -53,15 +51,15 @@ test("a pending payment does not hold up the next receipt", async () => {
 test("a receipt waits through a 401 for its own account, and is never sent as another", async () => {
   fetch.mockResolvedValueOnce(refusal(401, "unauthorized"));
   await submitPurchases([PURCHASE]);
-  await enter("bala");
+  await signInAs("bala");
   await resendReceipts();
   expect(purchasesSent()).toHaveLength(1);
 
   await signOut();
-  await enter("asha");
+  await signInAs("asha");
   await resendReceipts();
   expect(purchasesSent().map(([, { headers }]) => headers.Authorization)).toEqual(
-    Array(2).fill("Bearer token of asha"),
+    Array(2).fill("Bearer token-of-asha"),
   );
 });
 

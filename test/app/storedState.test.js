@@ -1,7 +1,7 @@
 // The fixture is everything that release 0.1 keeps in AsyncStorage, taken from the running app. Never edit it: every
 // later release has to open it whole, and adds a fixture of its own when it changes what is stored.
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { fireEvent, render, screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 import App from "../../App";
 import { queryClient } from "../../src/api/queryClient";
 import { useClipOutbox } from "../../src/state/clipOutbox";
@@ -10,6 +10,7 @@ import { useTimerStore } from "../../src/state/sessionTimer";
 import { useTrainingLog } from "../../src/state/trainingLog";
 import { writeToken } from "../../src/utils/tokenVault";
 import STORED from "./fixtures/storedState-0.1.json";
+import { press } from "./support/press";
 
 jest.mock("expo-file-system", () => require("./support/phoneFiles"));
 jest.mock("expo-media-library", () => ({}));
@@ -20,7 +21,6 @@ jest.mock("expo-video", () => {
 });
 
 const storedAt = (part) => JSON.parse(Object.entries(STORED).find(([key]) => key.includes(part))[1]).state;
-const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
 
 beforeEach(async () => {
   jest.useFakeTimers();

@@ -17,6 +17,7 @@ import { usePrompts } from "../../src/state/prompts";
 import { useTimerStore } from "../../src/state/sessionTimer";
 import { saveSession, useTrainingLog } from "../../src/state/trainingLog";
 import { sessionOn } from "../support/trainingSessions";
+import { press } from "./support/press";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-keep-awake", () => {
@@ -32,7 +33,6 @@ jest.mock("expo-keep-awake", () => {
 
 const Stack = createNativeStackNavigator();
 const Tabs = () => null;
-const press = async (name, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
 const sessions = () => useTrainingLog.getState().sessions;
 
 const open = (name, params) =>

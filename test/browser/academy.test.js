@@ -4,13 +4,14 @@ import { test } from "node:test";
 import { drawClip } from "../../drawn/index.js";
 import { makeAcademy } from "../support/academy.js";
 import { freshEmail } from "../support/apiClient.js";
+import { SMALL_DELIVERY } from "../support/phoneFiles.js";
 import { waitFor } from "../support/waitFor.js";
 import { openLatestAnalysis, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
-import { press, seeText, webAppForTests } from "./support/webApp.js";
+import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
 
 const app = webAppForTests({ realEngine: true });
 
-const { path: clip } = await drawClip({ fps: 120, durationMs: 1200, width: 640, height: 360, size: 0.26 });
+const { path: clip } = await drawClip(SMALL_DELIVERY);
 const tap = (page, role, text) => page.getByRole(role, { name: text }).last().click();
 const seeButton = (page, name) => page.getByRole("button", { name, exact: true }).waitFor();
 
@@ -80,6 +81,30 @@ test("an owner picks a member, runs an analysis for them, and stops seeing it af
   await press(page, "Back");
   await seeButton(page, "Bowler: Everyone");
   await seeText(page, "Film your first delivery");
+});
+
+test("a long list of members is drawn as it is scrolled, down to Close academy", async () => {
+  const owner = await app.server.signIn();
+  const { id } = await makeAcademy(owner);
+  const members = Array.from({ length: 300 }, (_, number) => ({
+    workspaceId: id,
+    role: "member",
+    status: "invited",
+    invitedEmail: `bowler${number}@example.com`,
+  }));
+  await app.server.services.db.insertInto("memberships").values(members).execute();
+  const { page } = await app.open({ bowler: owner });
+  await openTab(page, "Settings");
+  await tap(page, "button", "Academies");
+  await tap(page, "button", "You are the owner");
+  await seeText(page, "Invited, not yet joined");
+  assert.ok((await page.getByText("Invited, not yet joined").count()) < 100);
+
+  await page.mouse.move(200, 600);
+  const lastIsDrawn = () => page.getByText("bowler299@").count();
+  await waitFor(() => page.mouse.wheel(0, 3000).then(lastIsDrawn), "the last member");
+  await press(page, "Close academy");
+  await seeText(page, "Close Pace Academy?");
 });
 
 test("a bowler declines one academy and leaves another, and is back in Personal", async () => {

@@ -4,8 +4,9 @@ import { test } from "node:test";
 import { COLLAPSING } from "../support/deliveries.js";
 import { pdfText } from "../support/pdfText.js";
 import { sideClip } from "../support/standInEngine.js";
+import { waitFor } from "../support/waitFor.js";
 import { openLatestAnalysis } from "./support/analysisSteps.js";
-import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
+import { openTab, press, seeText, SMALL_PHONE, webAppForTests } from "./support/webApp.js";
 
 const app = webAppForTests();
 
@@ -86,6 +87,28 @@ test("a question that fails to send is kept, and the thread is there after a rel
   await press(page, "Ask the coach");
   await seeText(page, "Front knee at release: 124°");
   assert.equal(await page.getByText("hows my front knee").count(), 1);
+});
+
+test("on a small phone, a long reply opens at its question, and the thread scrolls back to its start", async () => {
+  const { page, bowler } = await openCollapsing({ tier: "pose" });
+  await bowler.givePro();
+  await page.setViewportSize(SMALL_PHONE);
+  for (let day = 1; day <= 20; day += 1) await bowler.post("/chat", { text: `What should I eat on day ${day}?` });
+  await press(page, "Back");
+  await openTab(page, "Coach");
+  await seeText(page, "on day 20?");
+  assert.equal(await page.getByText("on day 1?").count(), 0);
+
+  await ask(page, "hows my front knee");
+  await seeText(page, "Front knee at release: 124°");
+  const nearTop = async (text) => {
+    const [bubble] = await page.getByText(text).all();
+    const y = (await bubble?.boundingBox())?.y;
+    return y > 50 && y < 120;
+  };
+  await waitFor(() => nearTop("hows my front knee"), "the question to be at the top");
+  await page.mouse.move(160, 250);
+  await waitFor(() => page.mouse.wheel(0, -2000).then(() => nearTop("on day 1?")), "the first question");
 });
 
 test("check 6: with ten messages used, a message is refused and the Pro prompt replaces the input", async () => {

@@ -195,7 +195,9 @@ test("a past result opens with the server out of reach, after a restart", async 
 test("moving a moment changes the results, and an impossible move is explained", async () => {
   const page = await openDetail();
   await press(page, "Release");
+  await page.getByText("not a medical device").scrollIntoViewIfNeeded();
   await press(page, "Not the right frame?");
+  await waitFor(async () => (await page.locator("video").boundingBox()).y > 120, "the picture to come back into view");
   await press(page, "Back-foot contact");
   await press(page, "Use this frame");
   await seeText(page, words.reason("moments_out_of_order"));

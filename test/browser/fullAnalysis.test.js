@@ -1,13 +1,13 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { drawClip } from "../../drawn/index.js";
+import { SMALL_DELIVERY } from "../support/phoneFiles.js";
 import { openLatestAnalysis, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
 import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
 
 const app = webAppForTests({ realEngine: true });
 
-const clipOf = async (options) =>
-  (await drawClip({ fps: 120, durationMs: 1200, width: 640, height: 360, size: 0.26, ...options })).path;
+const clipOf = async (options) => (await drawClip({ ...SMALL_DELIVERY, ...options })).path;
 
 // The two tests share a bowler, so that the engine runs on three clips in all.
 let bowler;

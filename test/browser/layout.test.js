@@ -35,6 +35,12 @@ function faultsOnScreen() {
   ];
 }
 
+test("on the smallest phone, a new user's first button is whole above the tab bar", async () => {
+  const { page } = await app.open({ viewport: SMALL_PHONE });
+  const button = await page.getByRole("button", { name: "Film your first delivery" }).boundingBox();
+  assert.ok(button.y + button.height <= (await page.getByRole("tablist").boundingBox()).y);
+});
+
 for (const [lang, viewport] of [
   ["hi", SMALL_PHONE],
   ["hinglish", SMALL_PHONE],

@@ -4,10 +4,10 @@ import { readFile } from "node:fs/promises";
 import { test } from "node:test";
 import { drawClip } from "../../drawn/index.js";
 import { wording } from "../../rules/wording.js";
+import { SMALL_DELIVERY } from "../support/phoneFiles.js";
 import { openNewAnalysis, openResults, pickClip, seeFailure, submitAnalysis } from "./support/analysisSteps.js";
 import { press, seeText, webAppForTests } from "./support/webApp.js";
 
-const SMALL = { fps: 120, durationMs: 1200, width: 640, height: 360, size: 0.26 };
 const words = wording("en");
 const app = webAppForTests({ realEngine: true });
 
@@ -33,7 +33,7 @@ function padded(video, bytes) {
 
 test("check 3: with the feet cut off, foot timings are unsupported, with a reason and no value", async () => {
   const { page } = await app.open();
-  await submit(page, (await drawClip({ ...SMALL, feetCutOff: true })).path);
+  await submit(page, (await drawClip({ ...SMALL_DELIVERY, feetCutOff: true })).path);
   await openResults(page);
   await press(page, "Measurements", "tab");
   for (const code of ["bfc_to_ffc_time", "ffc_to_release_time", "back_foot_contact_time", "front_foot_contact_time"]) {
@@ -46,7 +46,7 @@ test("check 3: with the feet cut off, foot timings are unsupported, with a reaso
 
 test("an upload cut off half-way resumes after the app is killed, and sends no byte twice", async () => {
   const { page, bowler } = await app.open();
-  const buffer = padded(await readFile((await drawClip(SMALL)).path), 4 * 2 ** 20);
+  const buffer = padded(await readFile((await drawClip(SMALL_DELIVERY)).path), 4 * 2 ** 20);
   const firstByteOf = (request) => Number(request.headers()["content-range"].match(/\d+/)[0]);
   await page.route("**/upload", (route) =>
     firstByteOf(route.request()) < buffer.length * 0.4 ? route.continue() : route.abort(),
@@ -74,7 +74,7 @@ test("check 8: a clip with nobody in it fails with a reason and a tip, and the c
   const bowler = await app.server.signIn();
   await bowler.giveCredits(1);
   const { page } = await app.open({ bowler });
-  await submit(page, (await drawClip({ ...SMALL, action: "nobody" })).path, { tier: "full" });
+  await submit(page, (await drawClip({ ...SMALL_DELIVERY, action: "nobody" })).path, { tier: "full" });
   await seeFailure(page);
   for (const text of [words.reason("no_bowler"), "Filming tip", "Your credit is back."]) await seeText(page, text);
   await page.getByRole("button", { name: "Retry" }).waitFor();

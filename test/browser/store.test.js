@@ -2,14 +2,12 @@ import assert from "node:assert/strict";
 import { join } from "node:path";
 import { test } from "node:test";
 import { waitFor } from "../support/waitFor.js";
-import { openNewAnalysis, pickClip, submitAnalysis } from "./support/analysisSteps.js";
+import { analysesOf, openNewAnalysis, pickClip, submitAnalysis } from "./support/analysisSteps.js";
 import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
 
 const CLIP = join(import.meta.dirname, "../../assets/sample/delivery.mp4");
 
 const app = webAppForTests({ env: { LOG_LEVEL: "silent" } });
-
-const analysesOf = async (bowler) => (await bowler.get("/analyses")).body.analyses;
 
 async function openStore() {
   const phone = await app.open();

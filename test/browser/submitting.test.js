@@ -6,12 +6,18 @@ import { join } from "node:path";
 import { test } from "node:test";
 import { sideClip, standInClip } from "../support/standInEngine.js";
 import { waitFor } from "../support/waitFor.js";
-import { offerFile, openNewAnalysis, openResults, pickClip, submitAnalysis } from "./support/analysisSteps.js";
+import {
+  analysesOf,
+  offerFile,
+  openNewAnalysis,
+  openResults,
+  pickClip,
+  submitAnalysis,
+} from "./support/analysisSteps.js";
 import { openTab, press, seeText, webAppForTests } from "./support/webApp.js";
 
 const app = webAppForTests({ local: false, sample: true });
 const scripted = (script) => ({ name: "clip.mp4", mimeType: "video/mp4", buffer: standInClip(script) });
-const analysesOf = async (bowler) => (await bowler.get("/analyses")).body.analyses;
 
 function blankVideo({ fps, seconds }) {
   const path = join(app.server.folder, `${fps}-${seconds}.mp4`);

@@ -26,12 +26,18 @@ export default function Chooser({ label, options, value, onChange, extra }) {
         </AppText>
         <Icon name="chevron-down" size={16} tone="hint" />
       </Touchable>
-      <SheetModal visible={open} title={label} onClose={() => setOpen(false)}>
-        {options.map(({ value: option, ...card }) => (
-          <OptionCard key={option} {...card} selected={option === value} onPress={closeThen(() => onChange(option))} />
-        ))}
-        {extra && <OptionCard {...extra} onPress={closeThen(extra.onPress)} />}
-      </SheetModal>
+      {open && (
+        <SheetModal
+          title={label}
+          onClose={() => setOpen(false)}
+          data={options}
+          keyExtractor={(option) => `${option.value}`}
+          renderItem={({ item: { value: option, ...card } }) => (
+            <OptionCard {...card} selected={option === value} onPress={closeThen(() => onChange(option))} />
+          )}
+          ListFooterComponent={extra && <OptionCard {...extra} onPress={closeThen(extra.onPress)} />}
+        />
+      )}
     </>
   );
 }

@@ -1,8 +1,8 @@
+import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { errorText } from "../../i18n/errorText";
-import { showToast } from "../../state/prompts";
-import { chooseWorkspace, useWorkspaceChange, useWorkspaces } from "../../state/workspaces";
+import { showError } from "../../state/prompts";
+import { changeWorkspaces, chooseWorkspace, useWorkspaces } from "../../state/workspaces";
 import AppText from "../AppText";
 import Button from "../Button";
 import GlassCard from "../GlassCard";
@@ -10,9 +10,8 @@ import ListRow from "../ListRow";
 
 function Invitation({ invitation: { id, name, ownerName, ownerEmail } }) {
   const { t } = useTranslation();
-  const onError = (error) => showToast(errorText(error));
-  const join = useWorkspaceChange({ onError, onSuccess: () => chooseWorkspace(id) });
-  const decline = useWorkspaceChange({ onError });
+  const join = useMutation({ mutationFn: changeWorkspaces, onError: showError, onSuccess: () => chooseWorkspace(id) });
+  const decline = useMutation({ mutationFn: changeWorkspaces, onError: showError });
   const button = (change, action) => ({
     className: "flex-1",
     busy: change.isPending,

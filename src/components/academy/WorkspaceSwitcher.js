@@ -1,7 +1,7 @@
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback } from "react";
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useRefetchOnFocus } from "../../api/useRefetchOnFocus";
 import { chooseBowler, chooseWorkspace, memberName, useChosenWorkspace, useWorkspaces } from "../../state/workspaces";
 import Chooser from "./Chooser";
 
@@ -9,14 +9,14 @@ import Chooser from "./Chooser";
 export default function WorkspaceSwitcher({ oneBowler }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, refetch } = useWorkspaces();
+  const query = useWorkspaces();
   const { academy, bowler, bowlers, known } = useChosenWorkspace();
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useRefetchOnFocus(query);
   if (!known) return null;
 
   const workspaces = [
     { value: null, icon: "lock-closed", title: t("academy.personal"), subtitle: t("academy.personalText") },
-    ...(data?.academies ?? []).map(({ id, name, role }) => ({
+    ...(query.data?.academies ?? []).map(({ id, name, role }) => ({
       value: id,
       icon: "people",
       title: name,

@@ -1,7 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useUser } from "../../state/account";
-import { formatDate } from "../../utils/dates";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
 import Icon from "../Icon";
@@ -9,6 +7,7 @@ import IconBadge from "../IconBadge";
 import Pill from "../Pill";
 import Touchable from "../Touchable";
 import KeyFrameImage from "./KeyFrameImage";
+import { useAnalysisCaption } from "./useAnalysisCaption";
 
 const LOOKS = {
   waiting: { tone: "warning", icon: "cloud-upload" },
@@ -17,12 +16,6 @@ const LOOKS = {
   cancelled: { tone: "hint", icon: "stop-circle" },
 };
 const WORKING = { tone: "action", icon: "hourglass" };
-
-/** When an analysis was made, and of whom if that is someone else. */
-export function useAnalysisCaption({ createdAt, subjectUserId, subjectName } = {}) {
-  const someoneElse = subjectUserId !== useUser().id && subjectName;
-  return [someoneElse, createdAt && formatDate(createdAt, "d MMM yyyy, h:mm a")].filter(Boolean).join(" · ");
-}
 
 /** An analysis's summary in a list. `right` replaces the chevron, and sits outside the row's own button. */
 export default function AnalysisRow({ analysis, onPress, right }) {

@@ -1,5 +1,6 @@
 import { Circle, G, Path, Polyline } from "react-native-svg";
 import { GROUP_COLOURS } from "../../../rules/measurementList";
+import { colours } from "../../theme";
 
 // A bowler at release, in a 200 by 200 box with the ground at y = 188.
 const POSES = {
@@ -51,7 +52,7 @@ export default function BowlerFigure({ endOn, colour, tracked, ...placement }) {
       <Polyline points={pose.frontLeg} stroke={colour} strokeWidth={14} {...ROUND} />
       <Path d={`M${pose.trunk}`} stroke={colour} strokeWidth={24} {...ROUND} />
       <Circle cx={pose.head[0]} cy={pose.head[1]} r={11} fill={colour} />
-      <Circle cx={pose.ball[0]} cy={pose.ball[1]} r={5} fill="#FF3B30" />
+      <Circle cx={pose.ball[0]} cy={pose.ball[1]} r={5} fill={colours.error.DEFAULT} />
       {tracked && <TrackedLines pose={pose} />}
     </G>
   );

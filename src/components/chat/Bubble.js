@@ -1,9 +1,10 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { classes } from "../../utils/classes";
 import AppText from "../AppText";
 
-export default function Bubble({ role, text, ...props }) {
+function Bubble({ role, text }) {
   const { t } = useTranslation();
   const own = role === "user";
   return (
@@ -14,7 +15,6 @@ export default function Bubble({ role, text, ...props }) {
         "max-w-[90%] rounded-card px-4 py-2.5",
         own ? "self-end bg-action-ink" : "self-start bg-white",
       )}
-      {...props}
     >
       <AppText selectable className={own ? "text-white" : "text-ink"}>
         {text}
@@ -22,3 +22,5 @@ export default function Bubble({ role, text, ...props }) {
     </View>
   );
 }
+
+export default memo(Bubble);

@@ -26,7 +26,7 @@ export default function Composer({ draft, onChange, onSend, busy, left }) {
       />
       <IconButton
         icon="arrow-up"
-        colour="white"
+        onDark
         label={t("coach.chat.send")}
         className="h-12 w-12 bg-action-ink"
         disabled={!canSend}

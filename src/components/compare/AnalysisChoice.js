@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { loadOlder } from "../../api/analyses";
 import { formatDate } from "../../utils/dates";
 import AnalysisRow from "../analysis/AnalysisRow";
-import Button from "../Button";
 import GlassCard from "../GlassCard";
 import Icon from "../Icon";
 import ListRow from "../ListRow";
+import LoadingState from "../LoadingState";
 import SheetModal from "../SheetModal";
 
 /** One side of the comparison, which opens a list of the bowler's other analyses. `list` is their paged query. */
@@ -28,19 +29,16 @@ export default function AnalysisChoice({ label, chosen, options, list, onChoose 
           onPress={() => setOpen(true)}
         />
       </GlassCard>
-      <SheetModal visible={open} title={t("coach.compare.choose")} onClose={() => setOpen(false)}>
-        {options.map((analysis) => (
-          <AnalysisRow key={analysis.id} analysis={analysis} onPress={() => choose(analysis.id)} />
-        ))}
-        {list.hasNextPage && (
-          <Button
-            variant="plain"
-            label={t("coach.compare.older")}
-            busy={list.isFetchingNextPage}
-            onPress={list.fetchNextPage}
-          />
-        )}
-      </SheetModal>
+      {open && (
+        <SheetModal
+          title={t("coach.compare.choose")}
+          onClose={() => setOpen(false)}
+          data={options}
+          renderItem={({ item }) => <AnalysisRow analysis={item} onPress={() => choose(item.id)} />}
+          onEndReached={() => loadOlder(list)}
+          ListFooterComponent={list.isFetchingNextPage ? <LoadingState /> : null}
+        />
+      )}
     </View>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
+import Svg, { Circle, G, Line, Path, Rect, Text } from "react-native-svg";
 import { GROUP_COLOURS } from "../../../rules/measurementList";
 import { colours, typeScale } from "../../theme";
 import { useWords } from "../../utils/useWords";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
+import Legend from "../Legend";
 
 const LINES = [
   { name: "frontKnee", colour: GROUP_COLOURS.knee },
@@ -16,7 +17,11 @@ const PLOT = { left: 34, right: 6, top: 24, height: 64, gap: 34 };
 const GRID_DEGREES = 10;
 const LABEL = { fontSize: typeScale.sm, fontFamily: "sans-serif", fill: colours.hint.ink };
 // FFC and release can be close, so their names lean apart.
-const NAME_ANCHORS = { bfc: "middle", ffc: "end", release: "start" };
+const NAME_PLACES = {
+  bfc: { textAnchor: "middle" },
+  ffc: { textAnchor: "end", dx: 10 },
+  release: { textAnchor: "start", dx: -14 },
+};
 
 /** A frame with no angle breaks the line: joining across it would draw values that were not measured. */
 const pathThrough = (angles, xOf, yOf) =>
@@ -33,18 +38,18 @@ function Panel({ angles, colour, top, width, xOf, marks }) {
   const yOf = (angle) => top + (PLOT.height * (high - angle)) / (high - low);
   return (
     <G>
+      {/* Each line has a scale of its own, so each gets a band of its own. */}
+      <Rect
+        x={PLOT.left}
+        y={top}
+        width={width - PLOT.left - PLOT.right}
+        height={PLOT.height}
+        rx={6}
+        fill={colour}
+        opacity={0.12}
+      />
       {[low, high].map((angle) => (
-        <G key={angle}>
-          <Line
-            x1={PLOT.left}
-            x2={width - PLOT.right}
-            y1={yOf(angle)}
-            y2={yOf(angle)}
-            stroke={colours.hint.DEFAULT}
-            opacity={0.3}
-          />
-          <Text x={PLOT.left - 5} y={yOf(angle) + 4} textAnchor="end" {...LABEL}>{`${angle}°`}</Text>
-        </G>
+        <Text key={angle} x={PLOT.left - 5} y={yOf(angle) + 4} textAnchor="end" {...LABEL}>{`${angle}°`}</Text>
       ))}
       <Path
         d={pathThrough(angles, xOf, yOf)}
@@ -92,17 +97,8 @@ export default function AngleChart({ clips }) {
 
   return (
     <GlassCard className="gap-1">
-      <AppText role="heading" variant="subheading">
-        {t("detail.chart.title")}
-      </AppText>
-      <View className="flex-row flex-wrap gap-x-4">
-        {lines.map(({ name, colour }) => (
-          <View key={name} className="flex-row items-center gap-1.5">
-            <View className="h-1 w-4 rounded-full" style={{ backgroundColor: colour }} />
-            <AppText variant="caption">{t(`detail.chart.${name}`)}</AppText>
-          </View>
-        ))}
-      </View>
+      <AppText variant="section">{t("detail.chart.title")}</AppText>
+      <Legend items={lines.map(({ name, colour }) => ({ colour, label: t(`detail.chart.${name}`) }))} />
       <View
         accessible
         role="img"
@@ -122,13 +118,7 @@ export default function AngleChart({ clips }) {
                   stroke={colours.hint.DEFAULT}
                   strokeDasharray="3 4"
                 />
-                <Text
-                  x={xOf(index) + { middle: 0, end: 10, start: -14 }[NAME_ANCHORS[type]]}
-                  y={PLOT.top - 10}
-                  textAnchor={NAME_ANCHORS[type]}
-                  fontWeight="600"
-                  {...LABEL}
-                >
+                <Text x={xOf(index)} y={PLOT.top - 10} {...NAME_PLACES[type]} fontWeight="600" {...LABEL}>
                   {words.shortMoment(type)}
                 </Text>
               </G>

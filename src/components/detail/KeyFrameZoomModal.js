@@ -8,8 +8,6 @@ import AppText from "../AppText";
 import IconButton from "../IconButton";
 import PinchZoom from "../PinchZoom";
 
-const ON_NIGHT = { colour: "white", className: "bg-white/15" };
-
 /** A key frame on the whole screen. */
 export default function KeyFrameZoomModal({ url, title, note, onClose }) {
   const { t } = useTranslation();
@@ -24,7 +22,7 @@ export default function KeyFrameZoomModal({ url, title, note, onClose }) {
             <AppText variant="heading" className="flex-1 text-white">
               {title}
             </AppText>
-            <IconButton {...ON_NIGHT} icon="close" label={t("common.close")} onPress={onClose} />
+            <IconButton onDark icon="close" label={t("common.close")} onPress={onClose} />
           </View>
           <PinchZoom ref={picture} aspectRatio={KEY_FRAME_SHAPE}>
             <KeyFrameImage url={url} label={title} sharp />
@@ -32,12 +30,12 @@ export default function KeyFrameZoomModal({ url, title, note, onClose }) {
           <View className="flex-row items-center gap-2 p-4">
             <AppText className="flex-1 text-night-text">{note}</AppText>
             <IconButton
-              {...ON_NIGHT}
+              onDark
               icon="remove"
               label={t("detail.zoomOut")}
               onPress={() => picture.current.zoomBy(1 / 2)}
             />
-            <IconButton {...ON_NIGHT} icon="add" label={t("detail.zoomIn")} onPress={() => picture.current.zoomBy(2)} />
+            <IconButton onDark icon="add" label={t("detail.zoomIn")} onPress={() => picture.current.zoomBy(2)} />
           </View>
         </View>
       </GestureHandlerRootView>

@@ -37,9 +37,7 @@ export default function KeyFramesTab({ analysis, clipIndex, onShow }) {
             </View>
           </Touchable>
           <View className="shrink grow justify-center gap-3 px-2 pb-2">
-            <AppText role="heading" variant="subheading">
-              {words.moment(type)}
-            </AppText>
+            <AppText variant="section">{words.moment(type)}</AppText>
             <AppText>{words.keyFrameNote(type, view)}</AppText>
             <FigureRow rows={anglesAt(analysis, clipIndex, type)} />
             <Button

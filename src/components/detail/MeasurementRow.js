@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { classes } from "../../utils/classes";
 import { useWords } from "../../utils/useWords";
 import AppText from "../AppText";
 import Icon from "../Icon";
@@ -8,15 +7,16 @@ import Pill from "../Pill";
 import Touchable from "../Touchable";
 
 /** A valid row has its value and meaning. An unsupported one has its reason, and never a number. */
-export default function MeasurementRow({ row, onPress, className }) {
+export default function MeasurementRow({ row, onPress }) {
   const { t } = useTranslation();
   const words = useWords();
   const valid = row.status === "valid";
+  const inDegrees = row.unit === "deg";
   const Frame = onPress ? Touchable : View;
   return (
     <Frame
       testID={row.code}
-      className={classes("gap-1.5", className)}
+      className="gap-1.5"
       {...(onPress && { onPress, accessibilityHint: t("detail.showFrame") })}
     >
       <View className="flex-row items-start gap-3">
@@ -33,8 +33,11 @@ export default function MeasurementRow({ row, onPress, className }) {
         </View>
         {valid && (
           <View className="items-end">
-            <AppText variant="figure">{row.unit === "deg" ? words.value(row.value, row.unit) : row.value}</AppText>
-            <AppText variant="caption">{`± ${words.value(row.uncertainty, row.unit)}`}</AppText>
+            <View className="flex-row items-baseline gap-1">
+              <AppText variant="figure">{inDegrees ? words.value(row.value, row.unit) : row.value}</AppText>
+              {!inDegrees && <AppText variant="caption">{words.unit(row.unit)}</AppText>}
+            </View>
+            <AppText variant="caption">{`± ${inDegrees ? words.value(row.uncertainty, row.unit) : row.uncertainty}`}</AppText>
           </View>
         )}
       </View>

@@ -9,6 +9,7 @@ import { SLOT_VIEWS } from "../../state/clipOutbox";
 import { showToast } from "../../state/prompts";
 import AppText from "../AppText";
 import IconButton from "../IconButton";
+import Toast from "../Toast";
 import FramingOverlay from "./FramingOverlay";
 import OwnCameraSteps from "./OwnCameraSteps";
 import RecordControls from "./RecordControls";
@@ -40,8 +41,8 @@ export default function CameraStage({ slot, onClose, onPick, onRecorded }) {
     <View className="flex-1 bg-night" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <StatusBar style="light" />
       <View className="flex-row items-center gap-3 px-4 py-2">
-        <IconButton icon="close" colour="white" className="bg-white/15" label={t("common.close")} onPress={onClose} />
-        <AppText role="heading" variant="subheading" className="flex-1 text-white">
+        <IconButton icon="close" onDark label={t("common.close")} onPress={onClose} />
+        <AppText variant="section" className="flex-1 text-white">
           {t(`newAnalysis.slots.${slot}.title`)}
         </AppText>
         {fps > 0 && (
@@ -55,6 +56,7 @@ export default function CameraStage({ slot, onClose, onPick, onRecorded }) {
       <View className="flex-1 overflow-hidden bg-black">
         <Viewfinder ref={camera} active={focused && inForeground} onRate={setFps} onError={onError} />
         <FramingOverlay view={SLOT_VIEWS[slot]} countdown={-take.seconds} quiet={recording} />
+        {focused && <Toast />}
       </View>
       <View className="w-full max-w-[560px] gap-2 self-center p-4">
         {fps === 0 ? (

@@ -18,14 +18,7 @@ export default function RecordControls({ take, ready, onPick }) {
   return (
     <View className="flex-row items-center justify-evenly">
       <View className="w-20 items-center">
-        <IconButton
-          icon="images"
-          colour="white"
-          className="bg-white/15"
-          label={t("newAnalysis.pick")}
-          disabled={running}
-          onPress={onPick}
-        />
+        <IconButton icon="images" onDark label={t("newAnalysis.pick")} disabled={running} onPress={onPick} />
       </View>
       <Touchable
         aria-label={t(running ? "film.stop" : "newAnalysis.record")}

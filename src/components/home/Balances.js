@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { FREE_CHAT_MESSAGES, PRO_FULL_PER_PERIOD } from "../../../rules/payment";
+import { chatMessagesLeft } from "../../../rules/chat";
+import { PRO_FULL_PER_PERIOD } from "../../../rules/payment";
 import { useUser } from "../../state/account";
 import AppText from "../AppText";
 import GlassCard from "../GlassCard";
@@ -25,7 +26,8 @@ function Balance({ icon, tone, figure, label, onPress }) {
 export default function Balances() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { credits, freeChatUsed, entitlement } = useUser();
+  const user = useUser();
+  const { credits, entitlement } = user;
   const openStore = () => navigation.navigate("Store");
   const pro = entitlement.proActive;
   return (
@@ -35,7 +37,7 @@ export default function Balances() {
         <Balance
           icon="chatbubbles"
           tone="pro"
-          figure={pro ? t("home.unlimited") : Math.max(FREE_CHAT_MESSAGES - freeChatUsed, 0)}
+          figure={pro ? t("home.unlimited") : chatMessagesLeft(user)}
           label={t(pro ? "home.chat" : "home.freeChat")}
           onPress={openStore}
         />

@@ -16,16 +16,12 @@ function Player({ uri }) {
 export default function ClipPreview({ fileKey }) {
   const [uri, setUri] = useState(null);
   useEffect(() => {
-    const opening = openClip(fileKey).then(playableAddress);
-    opening.then(
-      (address) => setUri(address.uri),
-      () => {},
-    );
-    return () =>
-      void opening.then(
-        (address) => address.release(),
-        () => {},
-      );
+    // A clip that has gone from the phone leaves the preview blank. Its upload reports it.
+    const opening = openClip(fileKey)
+      .then(playableAddress)
+      .catch(() => null);
+    opening.then((address) => setUri(address?.uri));
+    return () => void opening.then((address) => address?.release());
   }, [fileKey]);
   return (
     <View className="aspect-video w-full overflow-hidden rounded-button bg-night">{uri && <Player uri={uri} />}</View>

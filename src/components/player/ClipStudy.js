@@ -3,6 +3,7 @@ import { focusManager, useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { serverUrl } from "../../api/client";
 import { downloadClip } from "../../utils/clips/clipFiles";
 import { saveVideo } from "../../utils/clips/saveVideo";
@@ -17,11 +18,10 @@ import MomentSeekBar from "./MomentSeekBar";
 import OverlayVideo from "./OverlayVideo";
 import { createPlayhead } from "./playhead";
 import TransportControls from "./TransportControls";
-import { usePlayhead } from "./usePlayhead";
 
 function Readout({ clip, playhead }) {
   const { t } = useTranslation();
-  const frame = usePlayhead(playhead, (state) => state.frame);
+  const frame = useStore(playhead, (state) => state.frame);
   return (
     <View className="-mb-2 flex-row justify-between px-1">
       <AppText variant="caption" className="text-night-text" style={{ fontVariant: ["tabular-nums"] }}>
@@ -35,7 +35,7 @@ function Readout({ clip, playhead }) {
 }
 
 /** One clip's overlay with its controls and notes. `cue` may name a `frame` to open on, and its measurement's `code`. */
-export default function ClipStudy({ analysis, clipIndex, cue, renewLinks }) {
+export default function ClipStudy({ analysis, clipIndex, cue, renewLinks, scrollToTop }) {
   const { t } = useTranslation();
   const clip = analysis.clips[clipIndex];
   const [playhead] = useState(() =>
@@ -48,8 +48,14 @@ export default function ClipStudy({ analysis, clipIndex, cue, renewLinks }) {
   useEffect(() => playhead.setClip(clip), [playhead, clip]);
   useEffect(() => (focused ? focusManager.subscribe(playhead.pause) : playhead.pause()), [playhead, focused]);
 
+  function startPlacing(type) {
+    setPlacing(type);
+    // A frame cannot be chosen with the picture out of sight.
+    scrollToTop();
+  }
+
   const correctable = analysis.canChange && clip.trackingOk && analysis.correction?.status !== "pending";
-  const onPlace = correctable ? setPlacing : undefined;
+  const onPlace = correctable ? startPlacing : undefined;
   return (
     <>
       <NightCard>

@@ -5,7 +5,7 @@ import { classes } from "../../utils/classes";
 import { useWords } from "../../utils/useWords";
 import AppText from "../AppText";
 import Touchable from "../Touchable";
-import { useRestingMoment } from "./usePlayhead";
+import { useRestingMoment } from "./useRestingMoment";
 
 /** A button for each moment. One that was not found calls `onPlace`, if given, so that the user can mark it. */
 export default function MomentButtons({ clip, playhead, onPlace }) {

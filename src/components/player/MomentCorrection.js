@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { moveMoment } from "../../api/analyses";
 import { failureText } from "../../utils/failureText";
 import { useWords } from "../../utils/useWords";
@@ -8,14 +9,13 @@ import AppText from "../AppText";
 import Button from "../Button";
 import GlassCard from "../GlassCard";
 import Notice from "../Notice";
-import { usePlayhead } from "./usePlayhead";
 
 /** Moves one moment to the frame on screen. */
 export default function MomentCorrection({ clip, type, playhead, onEnd }) {
   const { t } = useTranslation();
   const words = useWords();
-  const frameIndex = usePlayhead(playhead, (state) => state.frame);
-  const playing = usePlayhead(playhead, (state) => state.playing);
+  const frameIndex = useStore(playhead, (state) => state.frame);
+  const playing = useStore(playhead, (state) => state.playing);
   const move = useMutation({ mutationFn: moveMoment, onSuccess: onEnd });
   const offset = frameIndex - clip.events.find((event) => event.type === type)?.frameIndex;
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { anglesAt } from "../../utils/measurementLook";
 import { useWords } from "../../utils/useWords";
 import FigureRow from "../analysis/FigureRow";
@@ -9,7 +10,7 @@ import MeasurementRow from "../detail/MeasurementRow";
 import GlassCard from "../GlassCard";
 import ListRow from "../ListRow";
 import Pill from "../Pill";
-import { usePlayhead, useRestingMoment } from "./usePlayhead";
+import { useRestingMoment } from "./useRestingMoment";
 
 /** Under the player: the measurement that was tapped, or what to look for at the moment on screen. */
 export default function MomentNote({ analysis, clipIndex, cue, playhead, onPlace }) {
@@ -17,9 +18,9 @@ export default function MomentNote({ analysis, clipIndex, cue, playhead, onPlace
   const words = useWords();
   const clip = analysis.clips[clipIndex];
   const type = useRestingMoment(playhead, clip);
-  const focus = usePlayhead(playhead, (state) => state.focus);
+  const focus = useStore(playhead, (state) => state.focus);
   const tapped = analysis.measurements.find((row) => row.code === cue.code);
-  const onTapped = usePlayhead(playhead, ({ frame, playing }) => !playing && frame === tapped?.frameIndex);
+  const onTapped = useStore(playhead, ({ frame, playing }) => !playing && frame === tapped?.frameIndex);
 
   return (
     <GlassCard aria-live="polite">

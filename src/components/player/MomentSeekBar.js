@@ -5,10 +5,10 @@ import { GestureDetector, useCompetingGestures, usePanGesture, useTapGesture } f
 import Animated, { interpolate, useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import Svg, { Circle, G, Line, Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
+import { useStore } from "zustand";
 import { MOMENTS } from "../../../rules/measurementList";
 import { colours, shadows } from "../../theme";
 import { seekScale } from "../../utils/seekScale";
-import { usePlayhead } from "./usePlayhead";
 
 const INSET = 14;
 const HEIGHT = 48;
@@ -63,7 +63,7 @@ function Track({ width, markers }) {
 
 function Slider({ playhead, frameCount, children }) {
   const { t } = useTranslation();
-  const frame = usePlayhead(playhead, (state) => state.frame);
+  const frame = useStore(playhead, (state) => state.frame);
   const keySteps = { ArrowRight: 1, ArrowLeft: -1 };
   return (
     <View

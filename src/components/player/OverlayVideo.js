@@ -57,7 +57,7 @@ function Video({ url, aspectRatio, playhead, onRetry, onFailed }) {
         <IconButton
           icon={zoomed ? "contract" : "expand"}
           size={18}
-          colour="white"
+          onDark
           className="absolute bottom-1 right-1 bg-night/60"
           label={t(zoomed ? "detail.zoomOut" : "detail.zoomIn")}
           onPress={() => picture.current.zoomBy(zoomed ? 0 : CLOSER)}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { colours } from "../../theme";
 import { classes } from "../../utils/classes";
 import { speedsFor } from "../../utils/playback";
@@ -7,15 +8,14 @@ import AppText from "../AppText";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 import Touchable from "../Touchable";
-import { usePlayhead } from "./usePlayhead";
 
 const SIDE_CONTROL = "w-14 items-center";
 
 export default function TransportControls({ clip, playhead }) {
   const { t } = useTranslation();
-  const playing = usePlayhead(playhead, (state) => state.playing);
-  const focus = usePlayhead(playhead, (state) => state.focus);
-  const rate = usePlayhead(playhead, (state) => state.rate);
+  const playing = useStore(playhead, (state) => state.playing);
+  const focus = useStore(playhead, (state) => state.focus);
+  const rate = useStore(playhead, (state) => state.rate);
   const speeds = speedsFor(clip);
   const chosen = speeds.findIndex((speed) => speed.rate === rate);
 
@@ -36,15 +36,14 @@ export default function TransportControls({ clip, playhead }) {
       <IconButton
         icon="play-skip-back"
         size={18}
-        colour="white"
-        className="bg-white/15"
+        onDark
         label={t("detail.previousFrame")}
         onPress={() => playhead.step(-1)}
       />
       <IconButton
         icon={playing ? "pause" : "play"}
         size={28}
-        colour="white"
+        onDark
         className="h-14 w-14 bg-action"
         label={t(playing ? "detail.pause" : "detail.play")}
         onPress={playhead.toggle}
@@ -52,8 +51,7 @@ export default function TransportControls({ clip, playhead }) {
       <IconButton
         icon="play-skip-forward"
         size={18}
-        colour="white"
-        className="bg-white/15"
+        onDark
         label={t("detail.nextFrame")}
         onPress={() => playhead.step(1)}
       />

@@ -7,6 +7,7 @@ const STOP_AHEAD_SECONDS = 0.04;
 
 /**
  * Drives a video player by frame number. It is a zustand store of `{ frame, playing, focus, rate }`.
+ * The frame changes 60 times a second, so each control should select only what it shows.
  * It outlives its player, which is replaced whenever the overlay's link is.
  */
 export function createPlayhead(firstClip, start) {

@@ -3,9 +3,8 @@ import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { shareReport } from "../../api/coach";
-import { errorText } from "../../i18n/errorText";
 import Button from "../Button";
-import Notice from "../Notice";
+import ErrorNotice from "../ErrorNotice";
 
 export default function AnalysisActions({ analysis }) {
   const { t } = useTranslation();
@@ -28,7 +27,7 @@ export default function AnalysisActions({ analysis }) {
         <Button {...look} icon="git-compare" label={t("coach.compare.title")} onPress={open("Compare")} />
         <Button {...look} icon="chatbubbles" label={t("coach.chat.ask")} onPress={open("CoachChat")} />
       </View>
-      {share.error && <Notice tone="error" text={errorText(share.error)} />}
+      <ErrorNotice error={share.error} />
     </>
   );
 }

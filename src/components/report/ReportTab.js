@@ -35,7 +35,7 @@ function Findings({ kind, analysis: { findings, drills } }) {
   const ofKind = findings.filter((finding) => finding.kind === kind);
   return (
     <>
-      <AppText role="heading" variant="subheading" className="pt-1">
+      <AppText variant="section" className="pt-1">
         {t(`coach.report.${kind}.title`)}
       </AppText>
       {ofKind.length === 0 && <AppText>{t(`coach.report.${kind}.none`)}</AppText>}

@@ -32,9 +32,7 @@ export default function Scorecard({ scorecard, scoreNote }) {
   const { t } = useTranslation();
   return (
     <GlassCard>
-      <AppText role="heading" variant="subheading">
-        {t("coach.report.scorecard")}
-      </AppText>
+      <AppText variant="section">{t("coach.report.scorecard")}</AppText>
       {scorecard.map((item) => (
         <Category key={item.category} {...item} />
       ))}

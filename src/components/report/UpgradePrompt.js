@@ -1,44 +1,47 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { upgradeAnalysis } from "../../api/coach";
-import { errorText } from "../../i18n/errorText";
-import { refreshUser, useUser } from "../../state/account";
+import { costOf } from "../../billing/analysisCost";
+import { usePaidAction } from "../../billing/usePaidAction";
+import { useUser } from "../../state/account";
 import AppText from "../AppText";
 import EmptyState from "../EmptyState";
+import ErrorNotice from "../ErrorNotice";
 import GlassCard from "../GlassCard";
-import { costOf } from "../newAnalysis/TierChoice";
-import Notice from "../Notice";
 
-/** What a locked tab shows on a pose analysis. */
-export default function UpgradePrompt({ analysis, tab }) {
+const LOCKED = { icon: "lock-closed", tone: "pro" };
+
+function FilmYourOwn() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const action = { label: t("home.film"), icon: "videocam", onPress: () => navigation.replace("NewAnalysis") };
+  return <EmptyState {...LOCKED} title={t("detail.locked")} text={t("newAnalysis.includes.full")} action={action} />;
+}
+
+function Upgrade({ analysis, tab }) {
+  const { t } = useTranslation();
   const user = useUser();
-  const upgrade = useMutation({
-    mutationFn: () => upgradeAnalysis(analysis.id),
-    onError({ status, code }) {
-      if (status !== 402) return;
-      refreshUser();
-      navigation.navigate("Store", { reason: code });
-    },
-  });
+  const upgrade = usePaidAction(() => upgradeAnalysis(analysis.id));
   const action = { label: t("coach.upgrade.action"), icon: "ribbon", busy: upgrade.isPending, onPress: upgrade.mutate };
 
   return (
-    <GlassCard>
+    <>
       <EmptyState
-        icon="lock-closed"
-        tone="pro"
+        {...LOCKED}
         title={t(`coach.upgrade.${tab}`)}
         text={t("coach.upgrade.text")}
         action={analysis.canChange && action}
       >
         <AppText variant="caption" className="text-center">
-          {analysis.canChange ? costOf(t, "full", user).sentence : t("coach.upgrade.notYours")}
+          {analysis.canChange ? costOf("full", user).sentence : t("coach.upgrade.notYours")}
         </AppText>
       </EmptyState>
-      {upgrade.error && upgrade.error.status !== 402 && <Notice tone="error" text={errorText(upgrade.error)} />}
-    </GlassCard>
+      <ErrorNotice error={upgrade.error} />
+    </>
   );
+}
+
+/** What a locked tab shows on a pose analysis. */
+export default function UpgradePrompt({ analysis, tab }) {
+  return <GlassCard>{analysis.sample ? <FilmYourOwn /> : <Upgrade analysis={analysis} tab={tab} />}</GlassCard>;
 }

@@ -1,11 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { LANGUAGES } from "../../i18n";
-import { errorText } from "../../i18n/errorText";
 import { setAppLanguage, updateProfile, useUser } from "../../state/account";
 import AppText from "../AppText";
+import ErrorNotice from "../ErrorNotice";
 import GlassCard from "../GlassCard";
-import Notice from "../Notice";
 import SegmentedControl from "../SegmentedControl";
 
 export default function LanguageCard() {
@@ -28,7 +27,7 @@ export default function LanguageCard() {
         onChange={(reportLang) => save.mutate({ reportLang })}
       />
       <AppText variant="caption">{t("settings.reportLanguageHint")}</AppText>
-      {save.error && <Notice tone="error" text={errorText(save.error)} />}
+      <ErrorNotice error={save.error} />
     </GlassCard>
   );
 }

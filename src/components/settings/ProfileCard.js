@@ -1,14 +1,13 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { errorText } from "../../i18n/errorText";
 import { updateProfile, useUser } from "../../state/account";
 import { showToast } from "../../state/prompts";
 import { nameProblem } from "../../utils/nameProblem";
 import AppText from "../AppText";
 import Button from "../Button";
+import ErrorNotice from "../ErrorNotice";
 import GlassCard from "../GlassCard";
-import Notice from "../Notice";
 import ProfileFields from "../ProfileFields";
 
 export default function ProfileCard() {
@@ -26,9 +25,9 @@ export default function ProfileCard() {
 
   return (
     <GlassCard className="gap-4">
-      <AppText variant="heading">{t("settings.profile")}</AppText>
+      <AppText variant="section">{t("settings.profile")}</AppText>
       <ProfileFields profile={draft ?? { displayName, bowlingArm }} onChange={setDraft} nameError={nameError} />
-      {save.error && <Notice tone="error" text={errorText(save.error)} />}
+      <ErrorNotice error={save.error} />
       {draft && (
         <Button
           label={t("common.save")}

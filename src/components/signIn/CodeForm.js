@@ -5,12 +5,11 @@ import { View } from "react-native";
 import { latinDigits } from "../../../rules/typedNumber";
 import { api } from "../../api/client";
 import { errorText } from "../../i18n/errorText";
-import { signIn } from "../../state/account";
-import { showToast } from "../../state/prompts";
+import { requestCode, signIn } from "../../state/account";
+import { showError, showToast } from "../../state/prompts";
 import AppText from "../AppText";
 import Button from "../Button";
 import TextField from "../TextField";
-import { requestCode } from "./EmailForm";
 
 const codeIn = (text) =>
   latinDigits(text)
@@ -31,7 +30,7 @@ export default function CodeForm({ email, local, onChangeEmail }) {
       verify.reset();
       showToast(t("account.resent"));
     },
-    onError: (error) => showToast(errorText(error)),
+    onError: showError,
   });
 
   function submit(text) {

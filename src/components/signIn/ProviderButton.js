@@ -1,10 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { signInThrough } from "../../api/socialSignIn";
-import { errorText } from "../../i18n/errorText";
 import { signIn } from "../../state/account";
 import Button from "../Button";
-import Notice from "../Notice";
+import ErrorNotice from "../ErrorNotice";
 
 export default function ProviderButton({ provider }) {
   const { t } = useTranslation();
@@ -20,7 +19,7 @@ export default function ProviderButton({ provider }) {
         busy={isPending}
         onPress={mutate}
       />
-      {error && <Notice tone="error" text={errorText(error)} />}
+      <ErrorNotice error={error} />
     </>
   );
 }

@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
-import { useMutation } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { errorText } from "../../i18n/errorText";
+import { usePaidAction } from "../../billing/usePaidAction";
 import { retry } from "../../state/analysisActions";
 import { allReceived } from "../../state/uploadQueue";
 import { failureText, isAboutFootage } from "../../utils/failureText";
 import { useWords } from "../../utils/useWords";
 import Button from "../Button";
 import EmptyState from "../EmptyState";
+import ErrorNotice from "../ErrorNotice";
 import GlassCard from "../GlassCard";
 import ListRow from "../ListRow";
 import Notice from "../Notice";
@@ -17,10 +17,7 @@ export default function Failure({ analysis, upload }) {
   const { t } = useTranslation();
   const words = useWords();
   const navigation = useNavigation();
-  const again = useMutation({
-    mutationFn: () => retry({ analysis, upload }),
-    onError: (error) => error.status === 402 && navigation.navigate("Store", { reason: error.code }),
-  });
+  const again = usePaidAction(() => retry({ analysis, upload }));
 
   const failed = analysis?.status === "failed";
   const failure = failed ? { code: analysis.failCode, params: analysis.failParams } : upload.refusal;
@@ -52,7 +49,7 @@ export default function Failure({ analysis, upload }) {
           />
         </GlassCard>
       )}
-      {again.error && again.error.status !== 402 && <Notice tone="error" text={errorText(again.error)} />}
+      <ErrorNotice error={again.error} />
       {filmAgain && (
         <Button icon="videocam" label={t("status.filmAgain")} onPress={() => navigation.replace("NewAnalysis")} />
       )}

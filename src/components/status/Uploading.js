@@ -16,13 +16,9 @@ export default function Uploading({ upload, analysis }) {
 
   const total = (analysis ?? upload.request).clips.reduce((sum, clip) => sum + clip.sizeBytes, 0);
   const sent = progress?.sentBytes ?? (analysis ? bytesReceived(analysis.clips) : 0);
-  const state = !online
-    ? "offline"
-    : !upload && sent < total
-      ? "elsewhere"
-      : progress?.waiting
-        ? "retrying"
-        : "sending";
+  let state = progress?.waiting ? "retrying" : "sending";
+  if (!online) state = "offline";
+  else if (!upload && sent < total) state = "elsewhere";
   return (
     <ProgressCard
       title={t(`status.upload.${state}.title`)}

@@ -2,9 +2,8 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { api } from "../../api/client";
 import { billing } from "../../billing";
-import { errorText } from "../../i18n/errorText";
 import { setUser, useUser } from "../../state/account";
-import { showToast } from "../../state/prompts";
+import { showError, showToast } from "../../state/prompts";
 import { submitPurchases } from "../../state/receipts";
 import Button from "../Button";
 import QueryState from "../QueryState";
@@ -22,17 +21,16 @@ export default function Offers() {
   const { t } = useTranslation();
   const user = useUser();
   const products = useQuery({ queryKey: ["products"], queryFn: () => billing.listProducts(), persister: undefined });
-  const onError = (error) => showToast(errorText(error));
 
   const buy = useMutation({
-    onError,
+    onError: showError,
     async mutationFn(productId) {
       const purchase = await billing.purchase(productId, user.id);
       if (purchase) showToast(t((await submit([purchase])) ? "store.added" : "store.waiting"));
     },
   });
   const restore = useMutation({
-    onError,
+    onError: showError,
     async mutationFn() {
       const purchases = await billing.restore();
       const paid = await submit(purchases);

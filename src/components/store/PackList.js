@@ -9,7 +9,7 @@ export default function PackList({ packs, buyButton }) {
   const { t } = useTranslation();
   return (
     <GlassCard>
-      <AppText variant="heading">{t("store.packs")}</AppText>
+      <AppText variant="section">{t("store.packs")}</AppText>
       <AppText>{t("store.packsText")}</AppText>
       {packs.map(({ id, credits, price }) => {
         const pack = t("store.credits", { count: credits });

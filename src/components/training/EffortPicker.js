@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { SESSION_LIMITS } from "../../../rules/trainingSession";
 import { classes } from "../../utils/classes";
 import AppText from "../AppText";
+import FieldNote from "../FieldNote";
 import Touchable from "../Touchable";
 
 const EFFORTS = Array.from({ length: SESSION_LIMITS.effort }, (_, index) => index + 1);
@@ -33,13 +34,7 @@ export default function EffortPicker({ value, onChange, error }) {
           </Touchable>
         ))}
       </View>
-      {error ? (
-        <AppText role="alert" tone="error">
-          {error}
-        </AppText>
-      ) : (
-        <AppText variant="caption">{value ? wordFor(value) : t("training.form.effortHint")}</AppText>
-      )}
+      <FieldNote error={error} hint={value ? wordFor(value) : t("training.form.effortHint")} />
     </View>
   );
 }

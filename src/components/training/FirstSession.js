@@ -24,9 +24,7 @@ export default function FirstSession() {
         />
       )}
       <GlassCard>
-        <AppText role="heading" variant="subheading">
-          {t("training.empty.title")}
-        </AppText>
+        <AppText variant="section">{t("training.empty.title")}</AppText>
         <AppText>{t("training.empty.text")}</AppText>
         {Object.entries(SESSION_LOOKS).map(([type, look]) => (
           <ListRow

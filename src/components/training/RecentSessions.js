@@ -24,9 +24,7 @@ export default function RecentSessions({ sessions, today }) {
   const navigation = useNavigation();
   return (
     <GlassCard>
-      <AppText role="heading" variant="subheading">
-        {t("training.history.recent")}
-      </AppText>
+      <AppText variant="section">{t("training.history.recent")}</AppText>
       {sessions.slice(0, SHOWN).map((session) => (
         <SessionRow key={session.id} session={session} today={today} />
       ))}

@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { elapsedSec, isRunning, pauseTimer, resumeTimer } from "../../../rules/sessionTimer";
 import { changeTimer } from "../../state/sessionTimer";
-import { colours } from "../../theme";
 import { classes } from "../../utils/classes";
 import { useClock } from "../../utils/useClock";
 import AppText from "../AppText";
@@ -52,8 +51,8 @@ export default function Stopwatch({ timer, large }) {
         icon={running ? "pause" : "play"}
         label={t(running ? "training.timer.pause" : "training.timer.resume")}
         size={large ? 40 : 28}
-        colour={running ? "white" : colours.night.DEFAULT}
-        className={classes(large ? "h-24 w-24" : "h-16 w-16", running ? "bg-white/15" : "bg-warning")}
+        onDark={running}
+        className={classes(large ? "h-24 w-24" : "h-16 w-16", !running && "bg-warning")}
         onPress={() => changeTimer(running ? pauseTimer : resumeTimer)}
       />
     </NightCard>

@@ -26,7 +26,7 @@ export default function StreakCard({ sessions, today }) {
           />
         </View>
         <View accessible aria-label={t("training.streak.days", { count: days })} className="flex-1">
-          <AppText variant="title" role={undefined} className="text-white">
+          <AppText variant="title" className="text-white">
             {days}
           </AppText>
           <AppText variant="label" className="-mt-1 text-night-text">

@@ -29,9 +29,7 @@ export default function TrainingCalendar({ sessions, today }) {
   return (
     <GlassCard>
       <View>
-        <AppText role="heading" variant="subheading">
-          {t("training.calendar.title", { weeks: WEEKS })}
-        </AppText>
+        <AppText variant="section">{t("training.calendar.title", { weeks: WEEKS })}</AppText>
         <AppText variant="caption">{summary}</AppText>
       </View>
       <View aria-hidden className="flex-row items-end gap-1.5">

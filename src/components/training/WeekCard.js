@@ -68,7 +68,7 @@ export default function WeekCard({ sessions, today }) {
           onPress={() => setWeeksBack(weeksBack + 1)}
         />
         <View aria-live="polite" className="flex-1 items-center">
-          <AppText role="heading" variant="subheading" className="text-center">
+          <AppText variant="section" className="text-center">
             {weekName(monday, today) ?? t("training.week.ago", { weeks: weeksBack })}
           </AppText>
           <AppText variant="caption">{weekRangeText(monday, today)}</AppText>

@@ -1,5 +1,5 @@
-import { asOvers } from "../../../rules/trainingWeek";
 import { mondayOf, shiftDay } from "../../../rules/calendarDays";
+import { asOvers, BALLS_PER_OVER } from "../../../rules/trainingWeek";
 import i18n from "../../i18n";
 import { formatDate } from "../../utils/dates";
 
@@ -23,7 +23,7 @@ export function durationText(seconds) {
 }
 
 export const oversText = (balls) =>
-  i18n.t("training.units.overs", { overs: asOvers(balls), count: balls === 6 ? 1 : 2 });
+  i18n.t("training.units.overs", { overs: asOvers(balls), count: balls === BALLS_PER_OVER ? 1 : 2 });
 
 /** "3 sessions · 95 min · 36 balls" */
 export const totalsText = ({ sessions, minutes, balls }) =>

@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from "expo-image-picker";
+import { shareFile } from "../shareFile";
 
 export async function pickFromLibrary() {
   // In a browser the picker fails only on a file that is neither a picture nor a video.
@@ -10,8 +11,4 @@ export async function pickFromLibrary() {
   return { file, name: fileName };
 }
 
-export async function saveToLibrary(file) {
-  const href = URL.createObjectURL(file);
-  Object.assign(document.createElement("a"), { href, download: "delivery.mp4" }).click();
-  URL.revokeObjectURL(href);
-}
+export const saveToLibrary = (file) => shareFile({ name: "delivery.mp4", mimeType: "video/mp4", content: file });

@@ -2,6 +2,8 @@ import { press, seeText } from "./webApp.js";
 
 const ENGINE_PATIENCE_MS = 600_000;
 
+export const analysesOf = async (bowler) => (await bowler.get("/analyses")).body.analyses;
+
 export const openNewAnalysis = (page) => page.getByRole("button", { name: /^Film (your first|a) delivery$/ }).click();
 
 /** Chooses `file` (a path, or Playwright's file object) for a slot of New Analysis, such as "Side-on". */

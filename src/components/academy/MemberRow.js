@@ -1,12 +1,11 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
-import { activeMembers, memberName } from "../../state/workspaces";
-import AppText from "../AppText";
-import GlassCard from "../GlassCard";
+import { memberName } from "../../state/workspaces";
 import IconButton from "../IconButton";
 import ListRow from "../ListRow";
 import { useRemoval } from "./useRemoval";
 
-function Member({ member }) {
+function MemberRow({ member }) {
   const { t } = useTranslation();
   const name = memberName(member);
   const invited = member.status === "invited";
@@ -17,24 +16,14 @@ function Member({ member }) {
   });
   return (
     <ListRow
+      className="rounded-card bg-white/70 p-3"
       icon={invited ? "mail" : "person"}
       tone={invited ? "warning" : "action"}
       title={name}
       subtitle={invited ? t("academy.invited") : member.displayName && member.invitedEmail}
-      right={<IconButton icon="close" {...removal} />}
+      right={<IconButton icon="close" className="bg-transparent" {...removal} />}
     />
   );
 }
 
-export default function MemberList({ academy }) {
-  const { t } = useTranslation();
-  return (
-    <GlassCard>
-      <AppText variant="heading">{t("academy.members", { number: activeMembers(academy).length })}</AppText>
-      {academy.members.length === 0 && <AppText>{t("academy.noMembers")}</AppText>}
-      {academy.members.map((member) => (
-        <Member key={member.id} member={member} />
-      ))}
-    </GlassCard>
-  );
-}
+export default memo(MemberRow);

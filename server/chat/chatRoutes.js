@@ -6,7 +6,7 @@ import { FREE_CHAT_MESSAGES } from "../../rules/payment.js";
 import { loadUser, lockUser } from "../accounts/users.js";
 import { findAnalysis } from "../analyses/access.js";
 import { ApiError, notFound } from "../http/errors.js";
-import { id } from "../http/fields.js";
+import { id, idempotencyHeaders } from "../http/fields.js";
 import { limitRate } from "../http/rateLimit.js";
 import { userDay } from "../http/userDay.js";
 import { bowlerFacts } from "./bowlerFacts.js";
@@ -24,7 +24,7 @@ const HISTORY = {
 };
 const ASK = {
   summary: "Ask the coach. With neither id, the message goes in the general thread. A new threadId starts a thread",
-  headers: z.looseObject({ "idempotency-key": z.string().min(1).max(200).optional() }),
+  headers: idempotencyHeaders,
   body: z.object({
     ...which,
     text: z

@@ -21,7 +21,7 @@ export const checkJob = {
     const outcome = await whileWanted(isWaiting, job.signal, (signal) =>
       inWorkFolder(async (folder) => {
         const clips = await fetchClips(services, await clipsOf(db, analysisId), folder, signal);
-        return runEngine(services, { task: "checkClips", input: { clips }, folder, signal });
+        return runEngine(services, { task: "inspectClips", input: { clips, strict: true }, folder, signal });
       }),
     );
     if (!outcome?.failure) return;

@@ -17,17 +17,6 @@ function abandon() {
 
 const tell = (message) => process.send(message, (error) => error && abandon());
 
-const tasksOf = ({ analyseClips, correctMoment, inspectClip }) => ({
-  analyseClips,
-  correctMoment,
-  async checkClips({ clips }) {
-    for (const [clipIndex, { path, captureFps }] of clips.entries()) {
-      await inspectClip(path, { captureFps }).catch((error) => Promise.reject(Object.assign(error, { clipIndex })));
-    }
-    return { status: "checked" };
-  },
-});
-
 process.on("disconnect", abandon);
 if (!process.connected) abandon();
 
@@ -36,8 +25,8 @@ setPriority(Math.min(LOWEST_PRIORITY, getPriority() + 10));
 
 process.once("message", async ({ task, input }) => {
   try {
-    const tasks = tasksOf(await import(engineUrl));
-    tell({ result: await tasks[task]({ ...input, onProgress: (progress) => tell({ progress }) }) });
+    const engine = await import(engineUrl);
+    tell({ result: await engine[task]({ ...input, onProgress: (progress) => tell({ progress }) }) });
   } catch (error) {
     const { name, code, params, clipIndex, stack, log = "" } = error;
     tell(

@@ -28,7 +28,7 @@ function killGroup({ pid }) {
 }
 
 /**
- * Runs one of engineProcess.js's tasks in a child process, under the time limit, with its temporary files in `folder`.
+ * Calls one of the engine's functions in a child process, under the time limit, with its temporary files in `folder`.
  * However it ends, no process of the engine's is left.
  *
  * @returns `{ result }` or `{ failure: { code, params, clipIndex } }`

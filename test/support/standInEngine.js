@@ -134,13 +134,14 @@ function measure(clips, values) {
   });
 }
 
-export async function inspectClip(file) {
-  const { refuse } = await readScript({ path: file });
-  if (refuse) throw Object.assign(new Error(refuse), { name: "ClipRefusal", code: refuse, params: {} });
+export async function inspectClips({ clips }) {
+  const { refuse } = await readScript(clips[0]);
+  if (refuse) throw Object.assign(new Error(refuse), { name: "ClipRefusal", code: refuse, params: {}, clipIndex: 0 });
+  return clips;
 }
 
 export async function analyseClips({ clips, outDir, arm = "right", onProgress }) {
-  await inspectClip(clips[0].path);
+  await inspectClips({ clips });
   const script = await readScript(clips[0]);
   onProgress(0.5, "tracking");
   await follow(script);

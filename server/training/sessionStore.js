@@ -5,17 +5,14 @@ import { readLongList } from "../database/longList.js";
 import { notFound } from "../http/errors.js";
 
 const FIELDS = Object.keys(sessionSchema.shape);
-const COLUMNS = ["id", "userId", ...FIELDS, "revision", "deleted"];
 const ERASED = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
 const rowsOf = (db, userId) => db.selectFrom("trainingSessions").where("userId", "=", userId);
 
-function present(row) {
-  if (row.deleted) return { id: row.id, deleted: true };
-  const session = { id: row.id, userId: row.userId, syncState: "synced" };
-  for (const field of FIELDS) session[field] = row[field];
-  return session;
-}
+const synced = (userId, session) => Object.assign(session, { userId, syncState: "synced" });
+
+const present = (userId, { revision, deleted, ...session }) =>
+  deleted ? { id: session.id, deleted } : synced(userId, session);
 
 /** Holds the user's other writes back until the transaction ends, so that revisions become visible in order. */
 async function lockSession(trx, userId, id) {
@@ -44,7 +41,7 @@ export const putSession = (db, userId, id, session) =>
   db.transaction().execute(async (trx) => {
     const stored = await lockSession(trx, userId, id);
     const stands = stored && (stored.deleted || !replacesStored(session, stored));
-    return present(stands ? stored : await write(trx, userId, id, { ...session, deleted: false }));
+    return present(userId, stands ? stored : await write(trx, userId, id, { ...session, deleted: false }));
   });
 
 /** Resolves with whether the id was known. An unknown one is retired too, as its PUT may still be on its way. */
@@ -64,7 +61,7 @@ export async function listSessions(db, userId, { fromDay = "", beforeDay } = {})
     .orderBy("startedAt", "desc")
     .orderBy("id", "desc")
     .selectAll();
-  return (await readLongList(db, sessions, COLUMNS)).map(present);
+  return (await readLongList(db, sessions, ["id", ...FIELDS])).map((session) => synced(userId, session));
 }
 
 /** Every date on which the user logged a session, oldest first. */
@@ -83,7 +80,8 @@ export async function listChanges(db, userId, { since, limit }) {
     .orderBy("revision")
     .limit(limit + 1)
     .selectAll();
-  const rows = await readLongList(db, changes, COLUMNS);
+  const rows = await readLongList(db, changes, ["id", ...FIELDS, "revision", "deleted"]);
   const page = rows.slice(0, limit);
-  return { sessions: page.map(present), cursor: page.at(-1)?.revision ?? since, more: rows.length > limit };
+  const sessions = page.map((row) => present(userId, row));
+  return { sessions, cursor: page.at(-1)?.revision ?? since, more: rows.length > limit };
 }

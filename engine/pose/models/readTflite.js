@@ -15,8 +15,12 @@ const OPERATORS = {
   34: "PAD",
   124: "DENSIFY",
 };
-// Half-precision weights are kept as their 16 bits; the runtime widens them.
+// Half-precision weights are read as their 16 bits, and then widened.
 const TENSOR_ARRAYS = [Float32Array, Uint16Array, Int32Array];
+const HALF_VALUES = Float32Array.from({ length: 2 ** 16 }, (_, bits) => {
+  const [sign, exponent, fraction] = [bits >> 15 ? -1 : 1, (bits >> 10) & 31, (bits & 1023) / 1024];
+  return sign * (exponent ? 2 ** (exponent - 15) * (1 + fraction) : 2 ** -14 * fraction);
+});
 const SPARSE_INDEX_ARRAYS = [null, Int32Array, Uint16Array, Uint8Array];
 
 function tableAt(bytes, position) {
@@ -59,29 +63,42 @@ function densify(values, shape, sparsity) {
   return dense;
 }
 
+function widen(halves) {
+  const values = new Float32Array(halves.length);
+  for (let i = 0; i < halves.length; i++) values[i] = HALF_VALUES[halves[i]];
+  return values;
+}
+
 function readTensor(tensor, buffers) {
   const shape = [...tensor.array(0, Int32Array)];
   const stored = buffers[tensor.int(2)].array(0, Uint8Array);
   if (!stored.length) return { shape };
-  const values = new TENSOR_ARRAYS[tensor.byte(1)](stored.buffer);
-  return { shape, values: tensor.table(6) ? densify(values, shape, tensor.table(6)) : values };
+  const packed = new TENSOR_ARRAYS[tensor.byte(1)](stored.buffer);
+  const values = tensor.table(6) ? densify(packed, shape, tensor.table(6)) : packed;
+  return { shape, values: values instanceof Uint16Array ? widen(values) : values };
 }
 
+/** Returns `{ tensors, input, outputs, producers }`, where `producers` maps a computed tensor to its operator. */
 export function readTflite(file) {
   const bytes = new ByteBuffer(file);
   const model = tableAt(bytes, bytes.__indirect(0));
   const kinds = model.tables(1).map((code) => OPERATORS[Math.max(code.byte(0), code.int(3))]);
   const buffers = model.tables(4);
   const [graph] = model.tables(2);
-  return {
-    tensors: graph.tables(0).map((tensor) => readTensor(tensor, buffers)),
-    input: graph.array(1, Int32Array)[0],
-    outputs: [...graph.array(2, Int32Array)],
-    operators: graph.tables(3).map((operator) => ({
-      kind: kinds[operator.int(0)],
-      inputs: [...operator.array(1, Int32Array)],
-      output: operator.array(2, Int32Array)[0],
-      options: operator.table(4),
-    })),
-  };
+  const tensors = graph.tables(0).map((tensor) => readTensor(tensor, buffers));
+  const producers = new Map();
+  for (const operator of graph.tables(3)) {
+    const kind = kinds[operator.int(0)];
+    const [inputs, [output]] = [[...operator.array(1, Int32Array)], operator.array(2, Int32Array)];
+    // These only unpack weights, which is done already.
+    if (kind === "DEQUANTIZE" || kind === "DENSIFY") tensors[output] = tensors[inputs[0]];
+    else producers.set(output, { kind, inputs, output, options: operator.table(4) });
+  }
+  return { tensors, input: graph.array(1, Int32Array)[0], outputs: [...graph.array(2, Int32Array)], producers };
+}
+
+/** The limits that a convolution's or a sum's own activation holds its output within. */
+export function limitsOf({ kind, options }) {
+  const activation = options?.byte({ ADD: 0, CONV_2D: 3, DEPTHWISE_CONV_2D: 4, MAX_POOL_2D: 5 }[kind]);
+  return { 1: [0, Infinity], 3: [0, 6] }[activation] ?? [-Infinity, Infinity];
 }

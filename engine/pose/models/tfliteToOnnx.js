@@ -1,7 +1,7 @@
 // Rebuilds a BlazePose TensorFlow Lite graph for ONNX Runtime, which runs it about twice as fast.
 // TensorFlow Lite keeps pictures channels-last and ONNX channels-first, so inputs and picture outputs change order.
-import { readTflite } from "./readTflite.js";
-import { FLOAT, writeOnnx } from "./writeOnnx.js";
+import { limitsOf } from "./readTflite.js";
+import { writeOnnx } from "./writeOnnx.js";
 
 const channelsFirst = (shape) => (shape.length === 4 ? [shape[0], shape[3], shape[1], shape[2]] : shape);
 
@@ -18,10 +18,8 @@ function reorderKernel({ shape: [outer, height, width, channels], values }) {
   return moved;
 }
 
-/** `wanted` maps an output's new name to its position among the model's outputs. Nothing else is computed. */
-export function tfliteToOnnx(file, wanted) {
-  const { tensors, operators, input, outputs } = readTflite(file);
-  const producers = new Map(operators.map((operator) => [operator.output, operator]));
+/** `outputs` maps each output's name to its tensor. Nothing that they do not need is computed. */
+export function tfliteToOnnx({ tensors, producers, input, outputs }) {
   const nodes = [];
   const constants = [];
   const names = new Map([[input, "picture"]]);
@@ -33,15 +31,15 @@ export function tfliteToOnnx(file, wanted) {
   const constant = (shape, values) => {
     const name = `c${constants.length}`;
     constants.push({ name, shape, values });
-    return values instanceof Uint16Array ? node("Cast", [name], { to: FLOAT }) : name;
+    return name;
   };
   const scalar = (value) => constant([], Float32Array.of(value));
   const integers = (list) => constant([list.length], BigInt64Array.from(list, BigInt));
-  const stored = (id) => (tensors[id].values ? tensors[id] : stored(producers.get(id).inputs[0]));
 
-  function activate(name, activation) {
-    if (activation === 1) return node("Relu", [name]);
-    return activation === 3 ? node("Clip", [name, scalar(0), scalar(6)]) : name;
+  function activate(name, operator) {
+    const [low, high] = limitsOf(operator);
+    if (low < 0) return name;
+    return high === Infinity ? node("Relu", [name]) : node("Clip", [name, scalar(low), scalar(high)]);
   }
 
   /** A sliding window's input and attributes. A PAD of the edges in front of it becomes the window's own padding. */
@@ -50,31 +48,31 @@ export function tfliteToOnnx(file, wanted) {
     if (options.byte(0) === 0) return [build(source), { ...attributes, auto_pad: "SAME_UPPER" }];
     const before = producers.get(source);
     if (before?.kind !== "PAD") return [build(source), attributes];
-    const [, , top, bottom, left, right] = stored(before.inputs[1]).values;
+    const [, , top, bottom, left, right] = tensors[before.inputs[1]].values;
     return [build(before.inputs[0]), { ...attributes, pads: [top, left, bottom, right] }];
   }
 
   function convolve(operator, depthwise) {
-    const kernel = stored(operator.inputs[1]);
-    const bias = stored(operator.inputs[2]);
+    const kernel = tensors[operator.inputs[1]];
+    const bias = tensors[operator.inputs[2]];
     const [outer, height, width, channels] = kernel.shape;
     const shape = depthwise ? [channels, 1, height, width] : [outer, channels, height, width];
     const [source, attributes] = slidingWindow(operator, [height, width]);
     const inputs = [source, constant(shape, reorderKernel(kernel)), constant(bias.shape, bias.values)];
     const group = depthwise ? channels : 1;
-    return activate(node("Conv", inputs, { ...attributes, group }), operator.options.byte(depthwise ? 4 : 3));
+    return activate(node("Conv", inputs, { ...attributes, group }), operator);
   }
 
   const builders = {
     CONV_2D: (operator) => convolve(operator, false),
     DEPTHWISE_CONV_2D: (operator) => convolve(operator, true),
-    ADD: ({ inputs, options }) => activate(node("Add", inputs.map(build)), options?.byte(0)),
+    ADD: (operator) => activate(node("Add", operator.inputs.map(build)), operator),
     LOGISTIC: ({ inputs }) => node("Sigmoid", [build(inputs[0])]),
     CONCATENATION: ({ inputs, options }) => node("Concat", inputs.map(build), { axis: options.int(0) }),
     DEPTH_TO_SPACE: ({ inputs, options }) => node("DepthToSpace", [build(inputs[0])], { blocksize: options.int(0) }),
     MAX_POOL_2D(operator) {
       const [source, attributes] = slidingWindow(operator, [operator.options.int(4), operator.options.int(3)]);
-      return activate(node("MaxPool", [source], attributes), operator.options.byte(5));
+      return activate(node("MaxPool", [source], attributes), operator);
     },
     RESIZE_BILINEAR({ inputs: [source], output, options }) {
       const scale = tensors[output].shape[1] / tensors[source].shape[1];
@@ -84,7 +82,7 @@ export function tfliteToOnnx(file, wanted) {
       });
     },
     PAD({ inputs: [source, amounts] }) {
-      const { values } = stored(amounts);
+      const { values } = tensors[amounts];
       const side = (end) => channelsFirst([0, 2, 4, 6].map((axis) => values[axis + end]));
       return node("Pad", [build(source), integers([...side(0), ...side(1)])]);
     },
@@ -102,9 +100,9 @@ export function tfliteToOnnx(file, wanted) {
 
   return writeOnnx({
     input: { name: "picture", shape: channelsFirst(tensors[input].shape) },
-    outputs: Object.entries(wanted).map(([name, position]) => ({
-      name: node("Identity", [build(outputs[position])], {}, name),
-      shape: channelsFirst(tensors[outputs[position]].shape),
+    outputs: Object.entries(outputs).map(([name, id]) => ({
+      name: node("Identity", [build(id)], {}, name),
+      shape: channelsFirst(tensors[id].shape),
     })),
     nodes,
     constants,

@@ -16,8 +16,8 @@ const { root } = protobuf.parse(`
   message Model { optional int64 irVersion = 1; optional Graph graph = 7; repeated OperatorSet opsetImport = 8; }
 `);
 
-export const FLOAT = 1;
-const DATA_TYPES = { Float32Array: FLOAT, BigInt64Array: 7, Uint16Array: 10 };
+const FLOAT = 1;
+const DATA_TYPES = { Float32Array: FLOAT, BigInt64Array: 7 };
 
 function attribute([name, value]) {
   if (typeof value === "string") return { name, type: 3, s: Buffer.from(value) };

@@ -5,7 +5,8 @@ import { wording } from "../rules/wording.js";
 import { readDelivery } from "./delivery/readDelivery.js";
 import { describeAnalysis, describeClip, foldersFor, refusedReading } from "./describeAnalysis.js";
 import { ClipRefusal } from "./errors.js";
-import { drawOutputs, withOutputs } from "./outputs.js";
+import { withOutputs } from "./outputs.js";
+import { drawOutputs } from "./render/drawOutputs.js";
 import { decodeFrames } from "./video/frameStore.js";
 import { inspectClip } from "./video/inspectClip.js";
 

@@ -12,6 +12,12 @@ export class ClipRefusal extends Error {
   }
 }
 
+/** For `.catch`: a refusal becomes `{ refusal }`, marked with its clip's index. Any other error goes on. */
+export const keepRefusal = (clipIndex) => (error) => {
+  if (!(error instanceof ClipRefusal)) throw error;
+  return { refusal: new ClipRefusal(error, clipIndex) };
+};
+
 /**
  * The machine's fault and not the clip's, so the same job may succeed later.
  * `code` is ffmpeg_missing, ffmpeg_hung, ffmpeg_died, ffmpeg_failed or disk_full.

@@ -1,25 +1,9 @@
 import { mkdir, mkdtemp, readdir, rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import { MOMENTS } from "../rules/measurementList.js";
-import { hasOverlay } from "./describeAnalysis.js";
 import { rethrowPlainly } from "./errors.js";
-import { renderKeyFrames } from "./render/keyFrames.js";
-import { renderOverlay } from "./render/overlay.js";
 
 const DRAWN_FILES = ["overlay.mp4", ...MOMENTS.map((type) => `${type}.jpg`)];
-
-/** Draws one clip's overlay and key frames into `folder`. If either fails, the other is stopped and waited for. */
-export async function drawOutputs(scene, folder, { signal, onProgress }) {
-  if (!hasOverlay(scene.track)) return;
-  const failed = new AbortController();
-  const stop = signal ? AbortSignal.any([signal, failed.signal]) : failed.signal;
-  const jobs = [
-    renderOverlay(scene, join(folder, "overlay.mp4"), { signal: stop, onProgress }),
-    renderKeyFrames(scene, folder, { signal: stop }),
-  ];
-  await Promise.all(jobs.map((job) => job.catch((error) => failed.abort(error))));
-  stop.throwIfAborted();
-}
 
 async function moveInto(outDir, staging) {
   for (const folder of await readdir(staging)) {

@@ -1,9 +1,6 @@
 import { startPosePool } from "./pose/posePool.js";
 import { trackBowler } from "./pose/trackBowler.js";
-import { decodeFrames } from "./video/frameStore.js";
-
-// Up to this size a decoder fits in memory beside the pose processes, which can then load their models meanwhile.
-const SMALL_DECODER_PIXELS = 1920 * 1440;
+import { decodeFrames, hasSmallDecoder } from "./video/frameStore.js";
 
 /**
  * Decodes a clip into the scratch `file` and tracks its bowler. The pose processes take most of the memory that an
@@ -11,14 +8,15 @@ const SMALL_DECODER_PIXELS = 1920 * 1440;
  *
  * @param options.stage gives the `onProgress` for "decoding" or "tracking"
  */
-export async function trackClip({ clip, view }, file, { signal, stage }) {
-  let pool = clip.width * clip.height <= SMALL_DECODER_PIXELS ? startPosePool([file.fd]) : undefined;
+export async function trackClip(clip, file, { signal, stage }) {
+  // The pose processes load their models during decoding, if there is memory for both.
+  let pool = hasSmallDecoder(clip) ? startPosePool(file.fd) : undefined;
   const stopPool = () => pool?.close();
   signal?.addEventListener("abort", stopPool);
   try {
     const store = await decodeFrames(clip, { file, signal, onProgress: stage("decoding") });
-    pool ??= startPosePool([file.fd]);
-    return { store, track: await trackBowler(pool, store, clip, { view, signal, onProgress: stage("tracking") }) };
+    pool ??= startPosePool(file.fd);
+    return { store, track: await trackBowler(pool, store, clip, { signal, onProgress: stage("tracking") }) };
   } finally {
     signal?.removeEventListener("abort", stopPool);
     await stopPool();

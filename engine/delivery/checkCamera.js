@@ -1,4 +1,4 @@
-// Whether the camera stood where the angles need it: square to the run, and level.
+// Whether the camera stood where the angles need it: at the view that the user named, square to it, and level.
 import { robustSlope } from "../maths/fitting.js";
 import { distance, toDegrees } from "../maths/geometry.js";
 import { mean, median } from "../maths/numbers.js";
@@ -16,6 +16,14 @@ const FOCAL_SHARE = 0.8;
 const LEAST_TRAVEL = 1.2;
 const LEAST_RUN_UP_MS = 350;
 const MOST_SAMPLES = 60;
+// A stride narrower than this in the picture, in leg lengths, is seen from nearer an end than the side.
+const FULL_STRIDE = 0.75;
+
+function wrongView({ sideOn, stride }, view) {
+  if (view === "side") return sideOn ? null : "end_on_in_side_slot";
+  if (!sideOn) return null;
+  return stride < FULL_STRIDE ? "not_in_line" : "side_on_in_end_slot";
+}
 
 /** The slope of the ground under the last planted feet, in degrees. */
 function groundSlope({ front, back, runUp }, leg) {
@@ -71,14 +79,16 @@ function widthsOf(poses, delivery, track) {
 }
 
 /**
- * Returns whether the camera is too far from square-on or too tilted to measure from, the `leanError` that a slighter
- * tilt adds to an angle from vertical, and the share by which lengths along the run may be squeezed.
+ * Returns the reason why this is not the `view` named, if there is one; whether the camera is too far from square-on or
+ * too tilted to measure from; the `leanError` that a slighter tilt adds to an angle from vertical; and the share by
+ * which lengths along the run may be squeezed.
  */
-export function checkCamera(poses, delivery, track) {
+export function checkCamera(poses, delivery, track, view) {
   const { swing, plants, leg } = delivery;
   const tilt = Math.abs(swing.sideOn ? groundSlope(plants, leg) : runUpLean(poses, swing));
   const [best, worst] = swing.sideOn ? widthsOf(poses, delivery, track) : [1, 1];
   return {
+    wrongView: wrongView(swing, view),
     notSquare: best < LEAST_WIDTH,
     tilted: tilt > MOST_TILT,
     leanError: Math.max(0, tilt - USUAL_TILT),

@@ -11,17 +11,14 @@ import { posesOf } from "./posesOf.js";
 import { rowsFor } from "./rows.js";
 import { isTrackingOk } from "./trackingQuality.js";
 
-// A stride narrower than this in the picture, in leg lengths, is seen from nearer an end than the side.
-const FULL_STRIDE = 0.75;
 const ARMS = ["left", "right"];
 
-function problemWith(poses, delivery, trackingOk, view) {
+function problemWith(poses, camera, trackingOk) {
   if (!poses.length) return "no_bowler";
-  if (!delivery) return trackingOk ? "no_delivery" : "poor_tracking";
-  const { sideOn, stride } = delivery.swing;
-  if (view === "side" && !sideOn) return "end_on_in_side_slot";
-  if (view !== "side" && sideOn) return stride < FULL_STRIDE ? "not_in_line" : "side_on_in_end_slot";
-  return trackingOk ? null : "poor_tracking";
+  if (camera?.wrongView) return camera.wrongView;
+  if (!trackingOk) return "poor_tracking";
+  if (!camera) return "no_delivery";
+  return camera.notSquare ? "not_square" : null;
 }
 
 /** Gives each instant its frame and that frame's pose, with the user's corrections in place of what was found. */
@@ -70,8 +67,8 @@ export function readDelivery(track, { view, arm, corrections = {} }) {
   const trackingOk = isTrackingOk(track.frames);
   // The tracker says which delivery it studied, or with null that it saw none.
   const found = track.deliveryFrame === null ? null : findDelivery(poses, track.deliveryFrame);
-  const camera = found && checkCamera(poses, found, track);
-  const problem = problemWith(poses, found, trackingOk, view) ?? (camera.notSquare ? "not_square" : null);
+  const camera = found && checkCamera(poses, found, track, view);
+  const problem = problemWith(poses, camera, trackingOk);
   const side = found?.swing.side ?? Math.abs(ARMS.indexOf(arm));
   const none = track.frames.map(() => null);
   const reading = {

@@ -12,8 +12,10 @@ import { findCameraMoves } from "./watchScene.js";
 const SEARCH_STEP_MS = 29.5;
 const [QUICKEST_SWING_MS, USUAL_SWING_MS] = [80, 150];
 const BLIND_STRETCH = 4;
-// The camera matters from the last steps of the run-up to the follow-through: this many swings either side of release.
-const [WATCHED_BEFORE, WATCHED_AFTER] = [18, 6];
+// Stretches of the clip, in swings before and after the top of the arm's. The camera matters from the last steps of the
+// run-up to the follow-through. The heavy model sees most frames of the stride, so the lite one goes there after it.
+const CAMERA_SWINGS = [18, 6];
+const STRIDE_SWINGS = [2.5, 0.5];
 
 async function search(viewer, stretch) {
   const stretched = { ...viewer, timesMs: viewer.timesMs.map((ms) => ms * stretch) };
@@ -46,23 +48,32 @@ export async function trackBowler(pool, store, clip, { signal, onProgress } = {}
   const crops = cropsBeyond(cropsAlong(path, timesMs), timesMs, SEARCH_STEP_MS);
   const frames = freshFrames.filter((frame) => crops[frame]);
   const bounds = await viewer.run("bounds", { frame: swing?.top.frame ?? 0 });
-  const seen = new Set(bowler.sightings.map(({ frame }) => frame));
-  const requests = frames
-    .filter((frame) => !seen.has(frame))
-    .map((frame) => ({ frame, asked: crops[frame], using: "lite" }));
+  const swingsAway = (frame) => (swing ? (timesMs[frame] - swing.top.ms) / swing.spanMs : Infinity);
+  const within =
+    ([before, after]) =>
+    (frame) =>
+      swingsAway(frame) > -before && swingsAway(frame) < after;
+
+  async function glanceAt(wanted, sightings) {
+    const seen = new Set(sightings.map(({ frame }) => frame));
+    const requests = wanted
+      .filter((frame) => !seen.has(frame))
+      .map((frame) => ({ frame, asked: crops[frame], using: "lite" }));
+    return (await viewer.lookInSpareTime(requests)).filter((look) => fits(look, look.asked));
+  }
 
   async function study() {
     if (!swing) return { cameraMoves: [], close: [] };
-    const swingsAway = (frame) => (timesMs[frame] - swing.top.ms) / swing.spanMs;
-    const watched = searchFrames.filter(
-      (frame) => crops[frame] && swingsAway(frame) > -WATCHED_BEFORE && swingsAway(frame) < WATCHED_AFTER,
-    );
+    const watched = searchFrames.filter((frame) => crops[frame]).filter(within(CAMERA_SWINGS));
     const cameraMoves = await findCameraMoves(viewer, watched, crops, bounds);
-    return { cameraMoves, close: await studyDelivery(viewer, bowler, frames, cameraMoves) };
+    const close = await studyDelivery(viewer, bowler, frames, cameraMoves);
+    const missed = await glanceAt(frames.filter(within(STRIDE_SWINGS)), [...bowler.sightings, ...close]);
+    return { cameraMoves, close: [...close, ...missed] };
   }
-  const [{ cameraMoves, close }, quick] = await Promise.all([study(), viewer.lookInSpareTime(requests)]);
+  const elsewhere = frames.filter((frame) => !within(STRIDE_SWINGS)(frame));
+  const [{ cameraMoves, close }, glances] = await Promise.all([study(), glanceAt(elsewhere, bowler.sightings)]);
 
-  const sightings = [...bowler.sightings, ...close, ...quick.filter((look) => fits(look, look.asked))];
+  const sightings = [...bowler.sightings, ...close, ...glances];
   const named = swing && nameBowlingArm(swing, sightings, timesMs);
   const poses = fuseSightings(sightings, timesMs, { frames, swing: named });
   return storedTrack({ clip, store, poses, freshFrames, cameraMoves, bounds, swing, secondDelivery });

@@ -2,7 +2,8 @@ import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { MOMENTS } from "../../rules/measurementList.js";
 import { clamp } from "../maths/numbers.js";
-import { rawInput } from "../video/ffmpeg.js";
+import { together } from "../together.js";
+import { rawFormat } from "../video/ffmpeg.js";
 import { sharpFrames, storedFrame } from "../video/stillFrames.js";
 import { keyFrameShapes } from "./keyFrameShapes.js";
 import { DRAW_SCRIPT, runWithScript, subtitleScript } from "./subtitles.js";
@@ -73,15 +74,11 @@ async function drawKeyFrame(scene, { type, points, crop, still }, signal) {
   ];
   const shapes = keyFrameShapes(scene, type, placed, KEY_FRAME);
   const script = subtitleScript([{ first: 0, last: 0, shapes }], KEY_FRAME);
-  const args = [...rawInput(still), "-vf", filters.join(","), "-q:v", 2, "-f", "mjpeg", "pipe:1"];
+  const args = [...rawFormat(still), "-i", "pipe:0", "-vf", filters.join(","), "-q:v", 2, "-f", "mjpeg", "pipe:1"];
   return runWithScript(script, args, { input: still.pixels, signal });
 }
 
-/**
- * Writes `bfc.jpg`, `ffc.jpg` and `release.jpg` into `folder`, for the moments that were seen.
- *
- * @param scene `{ clip, store, track, reading, view, words }`
- */
+/** Writes `bfc.jpg`, `ffc.jpg` and `release.jpg` into `folder`, for the moments that were seen. */
 export async function renderKeyFrames(scene, folder, { signal } = {}) {
   const { clip, store, track, reading } = scene;
   const types = MOMENTS.filter((type) => reading.moments[type] !== undefined);
@@ -97,8 +94,9 @@ export async function renderKeyFrames(scene, folder, { signal } = {}) {
   const stills = worthDecoding
     ? await sharpFrames(clip, store, frames, { signal })
     : frames.map((frame) => storedFrame(store, frame));
-  for (const [i, type] of types.entries()) {
-    const jpeg = await drawKeyFrame(scene, { type, points: poses[i], crop: crops[i], still: stills[i] }, signal);
+  const writing = types.map((type, i) => async (stop) => {
+    const jpeg = await drawKeyFrame(scene, { type, points: poses[i], crop: crops[i], still: stills[i] }, stop);
     await writeFile(join(folder, `${type}.jpg`), jpeg);
-  }
+  });
+  await together(writing, signal);
 }

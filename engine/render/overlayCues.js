@@ -51,23 +51,28 @@ function momentCues({ moments }, { size, fps, words }) {
   });
 }
 
-/** Subtitle cues for an overlay of the size `picture` that plays at `fps`; one at a time, as a long clip has many. */
-export function* overlayCues({ track, reading, view, words }, picture, fps) {
+/**
+ * Subtitle cues for the frames in `part` of an overlay of the size `picture` that plays at `fps`; one at a time, as a
+ * long clip has many.
+ */
+export function* overlayCues({ track, reading, view, words }, picture, fps, part) {
   const size = Math.sqrt(picture.width * picture.height) / 33;
   const layout = { picture, size, fps, words, direction: reading.direction ?? 1 };
   const [scaleX, scaleY] = [picture.width / track.width, picture.height / track.height];
-  const frames = track.frames.map((points) => points?.map(([x, y, sure]) => [x * scaleX, y * scaleY, sure]));
-  const trunks = frames.map((points) => points && trunkLength(points));
+  const { frames } = track;
+  const trunks = frames.map((points) => points && scaleY * trunkLength(points));
+  const degrees = words.unit("deg");
   const valueAt = ({ series }, frame) => reading.series?.[series]?.[frame] ?? null;
   const readouts = readoutsOf(reading, view).filter((readout) => frames.some((_, n) => valueAt(readout, n) !== null));
 
-  for (const [frame, points] of frames.entries()) {
+  for (const frame of part) {
+    const points = frames[frame]?.map(([x, y, sure]) => [x * scaleX, y * scaleY, sure]);
     if (!points) continue;
     const nearby = trunks.slice(Math.max(0, frame - STEADYING_FRAMES), frame + STEADYING_FRAMES + 1);
     const pen = penFor(median(nearby.filter(Number.isFinite)), size);
     const shown = readouts.flatMap((readout) => {
       const value = valueAt(readout, frame);
-      return value === null ? [] : { ...readout, ...readout.angle(points, value), text: words.value(value, "deg") };
+      return value === null ? [] : { ...readout, ...readout.angle(points, value), text: `${value}${degrees}` };
     });
     const shapes = [
       ...skeletonShapes(skeletonLines(points, reading.joints?.arm), shown, pen),

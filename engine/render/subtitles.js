@@ -11,7 +11,7 @@ import { IN_EIGHTHS } from "./paths.js";
 const ALIGNMENT = { left: 4, centre: 5, right: 6 };
 
 /** The filter that draws the script given to `runWithScript`. */
-export const DRAW_SCRIPT = "ass=/dev/fd/4:fontsdir=.:shaping=complex";
+export const DRAW_SCRIPT = "ass=filename=/dev/fd/4:fontsdir=.:shaping=complex";
 
 const hex = (byte) => Math.round(byte).toString(16).padStart(2, "0");
 const tenths = (value) => Math.round(value * 10) / 10;
@@ -67,7 +67,7 @@ export async function runWithScript(script, args, options) {
   const file = openScratchFile();
   try {
     writeFileSync(file.fd, script);
-    return await runFfmpeg(args, { ...options, cwd: FONT.folder, attach: [file.streamFd] });
+    return await runFfmpeg(args, { ...options, cwd: FONT.folder, attach: [file.readerFds[0]] });
   } finally {
     file.close();
   }

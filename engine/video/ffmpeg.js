@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { resolve } from "node:path";
 import { createInterface } from "node:readline";
 import { diskFull, EngineFault } from "../errors.js";
+import { startWatchdog } from "../watchdog.js";
 
 const LOG_KEPT_CHARS = 4000;
 const INSTALL_ADVICE = "Put ffmpeg 5.1 or later, built with libx264 and libass, on the PATH.";
@@ -9,7 +10,7 @@ const running = new Set();
 process.on("exit", () => running.forEach((child) => child.kill("SIGKILL")));
 
 /** How long ffmpeg may go without reporting a frame before it counts as hung. */
-const stallMs = () => Number(process.env.BOWLING_FFMPEG_STALL_SECONDS ?? 60) * 1000;
+const stallSeconds = () => Number(process.env.BOWLING_FFMPEG_STALL_SECONDS ?? 60);
 
 /**
  * The arguments that open a user's file. Only containers that hold their own pictures are allowed, so a playlist or a
@@ -19,12 +20,12 @@ export function sourceInput(path) {
   return ["-protocol_whitelist", "file", "-format_whitelist", "mov,matroska,avi,mpegts", "-i", `file:${resolve(path)}`];
 }
 
-/** The arguments that read raw yuv420p frames of this size from standard input. */
-export function rawInput({ width, height }, fps = 1) {
+/** The arguments that say an input is raw yuv420p frames of this size. */
+export function rawFormat({ width, height }, fps = 1) {
   // The queue gives ffmpeg 5.1 a thread for reading. Without one, frames and the subtitle renderer's cache share a heap,
   // which fragments and grows by a frame for each frame drawn.
   const format = ["-f", "rawvideo", "-pix_fmt", "yuv420p", "-s", `${width}x${height}`, "-framerate", fps];
-  return ["-thread_queue_size", 4, ...format, "-i", "pipe:0"];
+  return ["-thread_queue_size", 4, ...format];
 }
 
 function faultOf(program, { spawnError, hung, status, killedBy, log }) {
@@ -32,7 +33,7 @@ function faultOf(program, { spawnError, hung, status, killedBy, log }) {
     return new EngineFault("ffmpeg_missing", `${program} was not found. ${INSTALL_ADVICE}`);
   }
   if (spawnError) return new EngineFault("ffmpeg_died", `${program} could not be started: ${spawnError.message}`);
-  if (hung) return new EngineFault("ffmpeg_hung", `${program} made no progress for ${stallMs() / 1000} s.`, log);
+  if (hung) return new EngineFault("ffmpeg_hung", `${program} made no progress for ${stallSeconds()} s.`, log);
   // ffmpeg 5.1 exits with 0 when only its last write fails.
   if (/No space left on device|quota exceeded|File too large/.test(log) || killedBy === "SIGXFSZ") return diskFull();
   // ffmpeg catches SIGINT and SIGTERM, and exits with 255.
@@ -68,10 +69,10 @@ export async function runProgram(program, args, options = {}) {
   const outcome = { log: "" };
   const chunks = [];
   const kill = () => child.kill("SIGKILL");
-  const watchdog = setTimeout(() => {
+  const watchdog = startWatchdog(stallSeconds(), () => {
     outcome.hung = true;
     kill();
-  }, stallMs());
+  });
   running.add(child);
   signal?.addEventListener("abort", kill);
   child.on("error", (error) => (outcome.spawnError = error));
@@ -80,14 +81,14 @@ export async function runProgram(program, args, options = {}) {
   child.stdout?.on("data", (chunk) => chunks.push(chunk));
   child.stderr.setEncoding("utf8").on("data", (text) => (outcome.log = (outcome.log + text).slice(-LOG_KEPT_CHARS)));
   createInterface({ input: child.stdio[3] }).on("line", (line) => {
-    watchdog.refresh();
+    watchdog.feed();
     onReport?.(line);
   });
   // What a killed wrapper script started may hold the pipes open.
   child.on("exit", () => child.killed && child.stdio.forEach((stream) => stream?.destroy()));
 
   [outcome.status, outcome.killedBy] = await new Promise((done) => child.on("close", (...ending) => done(ending)));
-  clearTimeout(watchdog);
+  watchdog.stop();
   running.delete(child);
   signal?.removeEventListener("abort", kill);
   signal?.throwIfAborted();

@@ -9,8 +9,12 @@ import { openScratchFile } from "./scratchFile.js";
 const MAX_FRAME_PIXELS = 1280 * 720;
 const MAX_STORE_BYTES = 3e9;
 const BYTES_PER_PIXEL = 1.5;
-// Each decoding thread holds pictures of its own, which at 4K is what fills the memory.
-const DECODE_THREADS = Math.min(4, availableParallelism());
+
+/** Whether decoding takes little memory. Each thread holds pictures of its own, which at 4K is what fills it. */
+export const hasSmallDecoder = ({ width, height }) => width * height <= 1920 * 1440;
+
+/** Threads wait on each other's pictures, so it takes two for each core to keep the cores busy. */
+const decodeThreads = (clip) => Math.min(4, availableParallelism()) * (hasSmallDecoder(clip) ? 2 : 1);
 
 /** The arguments that decode a clip's stored pictures, each exactly once. The filters and the output follow. */
 export function decodeArguments(clip, beforeInput = []) {
@@ -20,7 +24,7 @@ export function decodeArguments(clip, beforeInput = []) {
     "-copyts",
     "-noautorotate",
     "-threads",
-    DECODE_THREADS,
+    decodeThreads(clip),
     ...guard,
     ...beforeInput,
     ...sourceInput(clip.path),

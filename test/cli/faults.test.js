@@ -30,6 +30,7 @@ function start(name, script, { env, shell } = {}) {
 }
 
 const whenEncoding = (script) => `case "$*" in *libx264*) ${script};; esac`;
+const NO_CACHE = { HOME: clean, XDG_CACHE_HOME: clean };
 const HANG = `: > "$MARK"; exec sleep 600`;
 
 for (const [stage, script, signal, wholeGroup] of [
@@ -53,6 +54,7 @@ for (const [name, script, cause, options] of [
   ["ffmpeg hangs", HANG, /ffmpeg made no progress for 8 s/, { env: { BOWLING_FFMPEG_STALL_SECONDS: "8" } }],
   ["ffmpeg dies while decoding", "kill -KILL $$", /ffmpeg was stopped by SIGKILL/],
   ["ffmpeg dies while drawing", whenEncoding("kill -KILL $$"), /ffmpeg was stopped by SIGKILL/],
+  ["the cache folder is a file", "", /models could not be written to the cache folder/, { env: NO_CACHE }],
   ["there is no room for the frames", "", /disk is full/, { shell: "ulimit -f 10000" }],
 ]) {
   test(`when ${name}, one line and analysis.json say so`, async () => {

@@ -1,6 +1,6 @@
 import { distance } from "../../maths/geometry.js";
 import { maxBy, minBy, range, sum, weightedMean } from "../../maths/numbers.js";
-import { followPatch, pyramidOf } from "./followPatch.js";
+import { followPatch } from "./followPatch.js";
 
 const LEAST_AGREEING = 4;
 const FASTEST_PAN = 0.2;
@@ -42,13 +42,12 @@ function roughPan(before, after, patches, scale) {
   return scale * (minBy(range(-reach, reach), mismatchAt) ?? 0);
 }
 
-/** How far the ground near the bowler moved in the picture between two frames; null when too little of it shows that. */
+/** How far the ground near the bowler moved between two frames' pyramids; null when too little of it shows that. */
 export function cameraShift(before, after, { crop, bounds }) {
-  const pyramids = [pyramidOf(before), pyramidOf(after)];
   const patches = patchesAround(bounds, crop);
-  const guess = [roughPan(...pyramids.map((levels) => levels.at(-1)), patches, 2 ** pyramids[0].length), 0];
+  const guess = [roughPan(before.at(-1), after.at(-1), patches, 2 ** before.length), 0];
   const moves = patches
-    .map(({ x, y, weight }) => ({ shift: followPatch(...pyramids, x, y, guess), weight }))
+    .map(({ x, y, weight }) => ({ shift: followPatch(before, after, x, y, guess), weight }))
     .filter(({ shift }) => shift);
   const weightsOf = (group) => group.map(({ weight }) => weight);
   const agreeingWith = ({ shift }) =>

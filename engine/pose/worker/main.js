@@ -1,10 +1,10 @@
 // A pose process: takes one task at a time from the pool and answers it from the frame store it inherited.
 import { readSync } from "node:fs";
-import { range } from "../../maths/numbers.js";
 import { loadModel } from "../models/loadModel.js";
 import { cameraShift } from "./cameraShift.js";
 import { detectPeople } from "./detectPeople.js";
 import { findLandmarks } from "./findLandmarks.js";
+import { pyramidOf } from "./followPatch.js";
 import { pictureBounds } from "./pictureBounds.js";
 import { pictureChange } from "./pictureChange.js";
 
@@ -22,8 +22,7 @@ function readFrame({ fd, width, height }, index, planes, slot = 0) {
 
 const tasks = {
   async load(_, files) {
-    // The largest goes first, so that the others reuse the memory that loading it needed.
-    for (const [name, file] of Object.entries(files).reverse()) models[name] = await loadModel(file);
+    for (const [name, file] of Object.entries(files)) models[name] = await loadModel(file);
   },
   detect: (store, { frame, tile }) => detectPeople(models.detector, readFrame(store, frame, WITH_COLOUR), tile),
   async look(store, { requests }) {
@@ -35,11 +34,23 @@ const tasks = {
   },
   changes(store, { frames }) {
     const read = (frame) => readFrame(store, frame, LUMA, frame % 2);
-    const pictures = [read(frames[0] - 1)];
-    return range(0, frames.length - 1).map((i) => pictureChange(pictures[i], (pictures[i + 1] = read(frames[i]))));
+    let after = read(frames[0] - 1);
+    return frames.map((frame) => {
+      const before = after;
+      after = read(frame);
+      return pictureChange(before, after);
+    });
   },
-  shift: (store, { from, to, ...place }) =>
-    cameraShift(readFrame(store, from, LUMA), readFrame(store, to, LUMA, 1), place),
+  /** Each step starts at the frame on which the one before it ends. */
+  shifts(store, { steps, bounds }) {
+    const pyramidAt = (frame) => pyramidOf(readFrame(store, frame, LUMA));
+    let after = pyramidAt(steps[0].from);
+    return steps.map(({ to, crop }) => {
+      const before = after;
+      after = pyramidAt(to);
+      return cameraShift(before, after, { crop, bounds });
+    });
+  },
   bounds: (store, { frame }) => pictureBounds(readFrame(store, frame, LUMA)),
 };
 

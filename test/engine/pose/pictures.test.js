@@ -3,6 +3,7 @@ import { test } from "node:test";
 import { findFreshFrames } from "../../../engine/pose/watchScene.js";
 import { cameraShift } from "../../../engine/pose/worker/cameraShift.js";
 import { cutPicture } from "../../../engine/pose/worker/cutPicture.js";
+import { pyramidOf } from "../../../engine/pose/worker/followPatch.js";
 import { pictureBounds } from "../../../engine/pose/worker/pictureBounds.js";
 import { pictureChange } from "../../../engine/pose/worker/pictureChange.js";
 import { assertNear } from "../../support/assertNear.js";
@@ -47,7 +48,7 @@ test("a crop turns and mirrors", () => {
 
 test("the ground's move is measured around a bowler who stays in the middle", () => {
   const bowler = (x, y) => Math.abs(x - 320) < 45 && Math.abs(y - 180) < 95;
-  const scene = (dx, dy) => frameOf((x, y) => (bowler(x, y) ? grass(3 * x, 3 * y) : grass(x - dx, y - dy)));
+  const scene = (dx, dy) => pyramidOf(frameOf((x, y) => (bowler(x, y) ? grass(3 * x, 3 * y) : grass(x - dx, y - dy))));
   for (const move of [
     [0, 0],
     [3.5, -1],
@@ -58,14 +59,8 @@ test("the ground's move is measured around a bowler who stays in the middle", ()
 });
 
 test("ground with no texture gives no move, not a still one", () => {
-  assert.equal(
-    cameraShift(
-      frameOf(() => 90),
-      frameOf(() => 90),
-      place,
-    ),
-    null,
-  );
+  const blank = pyramidOf(frameOf(() => 90));
+  assert.equal(cameraShift(blank, blank, place), null);
 });
 
 test("black bars are not part of the picture", () => {

@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { test } from "node:test";
 import * as fc from "fast-check";
 import { drawClip, trackOf } from "../../../drawn/index.js";
-import { drawOutputs } from "../../../engine/outputs.js";
+import { drawOutputs } from "../../../engine/render/drawOutputs.js";
 import { skeletonLines } from "../../../engine/render/figure.js";
 import { cropsAround } from "../../../engine/render/keyFrames.js";
 import { keyFrameShapes } from "../../../engine/render/keyFrameShapes.js";
@@ -91,7 +91,7 @@ test("an angle and a moment's name appear on exactly their frame, in their own c
 });
 
 test("a readout is the reading's own value, and an unsupported angle is not drawn or named", async () => {
-  const cues = [...overlayCues(scene, { width: 960, height: 540 }, 30)];
+  const cues = [...overlayCues(scene, { width: 960, height: 540 }, 30, track.frames.keys())];
   const textsAt = (frame) =>
     cues.filter(({ first, last }) => first <= frame && frame <= last).flatMap((cue) => textsOf(cue.shapes));
   assert.deepEqual(textsAt(ffc - 1), ["Arm", "Front knee"]);

@@ -38,17 +38,6 @@ export default function Failure({ analysis, upload }) {
         />
         {failed && <Notice tone="good" text={t(`status.refund.${analysis.paidBy}`)} />}
       </GlassCard>
-      {isAboutFootage(failure.code) && (
-        <GlassCard>
-          <ListRow
-            icon="bulb"
-            tone="warning"
-            title={t("status.tipTitle")}
-            subtitle={t("status.tip")}
-            onPress={() => navigation.navigate("FilmingGuide")}
-          />
-        </GlassCard>
-      )}
       <ErrorNotice error={again.error} />
       {filmAgain && (
         <Button icon="videocam" label={t("status.filmAgain")} onPress={() => navigation.replace("NewAnalysis")} />
@@ -69,6 +58,17 @@ export default function Failure({ analysis, upload }) {
           label={t("status.openStore")}
           onPress={() => navigation.navigate("Store", { reason: failure.code })}
         />
+      )}
+      {isAboutFootage(failure.code) && (
+        <GlassCard>
+          <ListRow
+            icon="bulb"
+            tone="warning"
+            title={t("status.tipTitle")}
+            subtitle={t("status.tip")}
+            onPress={() => navigation.navigate("FilmingGuide")}
+          />
+        </GlassCard>
       )}
     </>
   );

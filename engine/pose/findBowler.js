@@ -3,7 +3,7 @@ import { findSwings, SIDE_ON_SWEEP } from "../delivery/findSwings.js";
 import { maxBy } from "../maths/numbers.js";
 import { fuseSightings } from "./clean/fuseSightings.js";
 import { nameBowlingArm } from "./clean/nameBowlingArm.js";
-import { cropGap, withHeadroom } from "./crop.js";
+import { cropGap, SAME_PERSON_GAP, withHeadroom } from "./crop.js";
 import { followPerson } from "./followPerson.js";
 import { cropsAlong } from "./guide.js";
 import { skeletonHeat, trunkLength, wristLift } from "./landmarks.js";
@@ -20,6 +20,8 @@ const SAME_DELIVERY_SWINGS = 5;
 
 const liftOf = ({ points }) => Math.min(1.1, Math.max(wristLift(points, 0), wristLift(points, 1)));
 const promiseOf = (sighting) => liftOf(sighting) * skeletonHeat(sighting.points) ** 3;
+
+const isSameSight = (a, b) => a.frame === b.frame && cropGap(a.crop, b.crop) < SAME_PERSON_GAP / 2;
 
 /** The clearer of two deliveries is the surer and the larger in the picture. */
 const clarityOf = ({ score, sideOn, top: { points } }) =>
@@ -74,7 +76,7 @@ export async function findBowler(viewer, frames) {
       const open = suspects.filter((suspect) => !examined.some(({ covers }) => covers(suspect)));
       if (!open.length) break;
       const suspect = maxBy(open, promiseOf);
-      const followed = examined.find(({ path }) => path.includes(suspect))?.path;
+      const followed = examined.find(({ path }) => path.some((sighting) => isSameSight(sighting, suspect)))?.path;
       examined.push(
         await examine(viewer, frames, followed ?? (await followPerson(viewer, frames, seen, suspect)), suspect),
       );

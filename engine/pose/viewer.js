@@ -24,13 +24,21 @@ export async function viewerOf(pool, store, { signal, onProgress }) {
     onProgress?.(Math.tanh((1.5 * work) / usualWork));
     return requests.map((request, i) => ({ ...request, ...found[i] }));
   }
+  // A second search retraces much of the first.
+  const looks = new Map();
+  async function look(frame, asked, using) {
+    const request = { frame, asked, using };
+    const key = JSON.stringify(request);
+    if (!looks.has(key)) looks.set(key, lookAt([request]));
+    return { ...(await looks.get(key))[0] };
+  }
   const viewer = {
     width: store.width,
     height: store.height,
     timesMs: store.timesMs,
     run,
     detect: (frame, tile) => run("detect", { frame, tile }),
-    look: async (frame, asked, using) => (await lookAt([{ frame, asked, using }]))[0],
+    look,
     /** Sightings for many { frame, asked, using }, on whichever cores are free. */
     lookInSpareTime: async (requests) =>
       (await Promise.all(batches(requests, LOOKS_PER_SPARE_TASK).map((batch) => lookAt(batch, "spare")))).flat(),

@@ -1,7 +1,7 @@
 // How the training log lies in storage. Android cannot read an entry over 2 MB, so synced sessions go in an entry for
 // each month. Each unsent change has an entry of its own, which another browser tab has no cause to write over.
 import { randomUUID } from "expo-crypto";
-import { newestFirst } from "../../rules/trainingSession";
+import { newestFirst, replacesStored } from "../../rules/trainingSession";
 
 export const LOG_VERSION = 2;
 
@@ -20,14 +20,15 @@ function entriesOf(name, { sessions, pendingDeletes }) {
   return entries;
 }
 
-/** Of two items for one session, the later in the list stands. */
+/** Of two items for one session a delete stands, or else the later edit, or else the later in the list. */
 function logOf(items, cursor) {
-  const standing = [...new Map(items.map((item) => [item.id ?? item, item])).values()];
-  return {
-    sessions: standing.filter((item) => item.id).sort(newestFirst),
-    pendingDeletes: standing.filter((item) => !item.id),
-    cursor,
-  };
+  const deleted = new Set(items.filter((item) => !item.id));
+  const standing = new Map();
+  for (const session of items.filter(({ id }) => id && !deleted.has(id))) {
+    const other = standing.get(session.id);
+    if (!other || !replacesStored(other, session)) standing.set(session.id, session);
+  }
+  return { sessions: [...standing.values()].sort(newestFirst), pendingDeletes: [...deleted], cursor };
 }
 
 const sameItems = (a, b) => a.length === b?.length && a.every((item, position) => item === b[position]);
@@ -75,8 +76,11 @@ export function trainingLogEntries(storage) {
     stored = new Map(await Promise.all(keys.map(async (key) => [key, (await read(key)) ?? []])));
     storedCursor = version === 1 ? null : head.cursor;
 
-    const ofVersion1 = version === 1 ? [...head.sessions, ...head.pendingDeletes] : [];
-    const state = logOf([ofVersion1, ...stored.values()].flat(), head.cursor);
+    // Version 1's cursor goes with its own sessions. Months beside it may be stale: a tab that was left open through the
+    // upgrade goes on writing version 1.
+    const unsent = keys.filter(isUnsentKey).map((key) => stored.get(key));
+    const lists = version === 1 ? [head.sessions, head.pendingDeletes, ...unsent] : [...stored.values()];
+    const state = logOf(lists.flat(), head.cursor);
     // If this fails the log still opens, and the next save tries again.
     if (version === 1) await setItem(name, { state }).catch(() => {});
     return { state, version: LOG_VERSION };

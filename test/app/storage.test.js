@@ -89,6 +89,22 @@ test("version 1's log opens whole, wherever its migration is killed", async () =
   expect(writes).toBe(6);
 });
 
+test("what a 0.1.0 tab, still open after the migration, edits or deletes is not undone", async () => {
+  const [edited, deleted, unsentEdited, unsentDeleted, ofNewTab] = [
+    synced("2027-01-05"),
+    synced("2026-12-30"),
+    ...["2026-12-03", "2026-12-02", "2026-12-01"].map((day) => sessionOn(day, { syncState: "local" })),
+  ];
+  await storeAsVersion1({ sessions: [edited, deleted, unsentEdited, unsentDeleted], pendingDeletes: [], cursor: 2 });
+  await (await launch()).change((log) => ({ ...log, sessions: [...log.sessions, ofNewTab] }));
+
+  const later = (session) => ({ ...session, effort: 3, updatedAt: "2027-01-06T00:00:00.000Z" });
+  const ofOldTab = { sessions: [edited, unsentEdited].map(later), pendingDeletes: [unsentDeleted.id], cursor: 4 };
+  await storeAsVersion1(ofOldTab);
+  const expected = { ...ofOldTab, sessions: [...ofOldTab.sessions, ofNewTab] };
+  expect([(await launch()).log, (await launch()).log]).toEqual([expected, expected]);
+});
+
 describe("wherever a write is killed, the next launch has the log from before it or after it", () => {
   const [alone, kept, unsent] = [synced("2026-11-05"), synced("2027-01-02"), sessionOn("2027-01-06")];
   const before = withSaved({ sessions: [kept, alone], pendingDeletes: [], cursor: 5 }, unsent, 0);

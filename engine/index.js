@@ -3,3 +3,4 @@ export { correctMoment } from "./correctMoment.js";
 export { unfinishedAnalysis } from "./describeAnalysis.js";
 export { ClipRefusal, EngineFault } from "./errors.js";
 export { inspectClips } from "./inspectClips.js";
+export { inspectClip } from "./video/inspectClip.js";

@@ -1,8 +1,8 @@
 // Only a planted foot moves backward under the hips: a foot in the air passes them going forward. That holds however
 // the camera moves, so it is how each step is found.
 import { interpolate } from "../maths/fitting.js";
-import { aheadOfHips, SIDES } from "./body.js";
 import { ANKLES, HIPS, middleOf } from "../pose/landmarks.js";
+import { aheadOfHips, SIDES } from "./body.js";
 
 // The ankle's place ahead of the hips, in leg lengths. A step passes the first and gets at least to the second.
 const [PASSING, LEAST_PUSH] = [-0.05, -0.1];

@@ -7,11 +7,20 @@ export const midpoint = (a, b) => [(a[0] + b[0]) / 2, (a[1] + b[1]) / 2];
 /** The same direction as `angle`, within half a turn of `near`. */
 export const unwrap = (angle, near = 0) => angle - 360 * Math.round((angle - near) / 360);
 
-/** The turn at `corner` from `a` round to `b`, from -180 to 180; clockwise on screen is positive. */
-export function turnAt(corner, a, b) {
-  const bearing = (point) => toDegrees(Math.atan2(point[1] - corner[1], point[0] - corner[0]));
-  return unwrap(bearing(b) - bearing(a));
+/** The direction of a line, clockwise on screen from +x. */
+export const bearing = (from, to) => toDegrees(Math.atan2(to[1] - from[1], to[0] - from[0]));
+
+/** Bearings. */
+export const [RIGHT, DOWN, LEFT, UP] = [0, 90, 180, 270];
+
+/** The point that lies `length` from another, on the bearing `along`. */
+export function pointAt([x, y], along, length) {
+  const radians = (along * Math.PI) / 180;
+  return [x + length * Math.cos(radians), y + length * Math.sin(radians)];
 }
+
+/** The turn at `corner` from `a` round to `b`, from -180 to 180; clockwise on screen is positive. */
+export const turnAt = (corner, a, b) => unwrap(bearing(corner, b) - bearing(corner, a));
 
 /** How far the line from `from` to `to` leans from straight up; toward `direction` (1 or -1 along x) is positive. */
 export const leanFromUp = (from, to, direction) =>

@@ -1,8 +1,7 @@
 // The skeleton and the measured angles, as shapes. Points are in the picture being drawn.
-import { distance, midpoint, turnAt, unwrap } from "../maths/geometry.js";
+import { bearing, distance, DOWN, LEFT, midpoint, pointAt, RIGHT, turnAt, unwrap, UP } from "../maths/geometry.js";
 import { clamp } from "../maths/numbers.js";
 import { ANKLES, EARS, ELBOWS, HEELS, HIPS, KNEES, middleOf, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
-import { bearing, DOWN, LEFT, pointAt, RIGHT, UP } from "./bearings.js";
 import { groupColour, WHITE } from "./colours.js";
 import { arcLine, bar, dashes, disc, wedge } from "./paths.js";
 

@@ -1,8 +1,7 @@
 // What a key frame shows: the skeleton, that moment's angles from the table, and a label for each.
-import { distance } from "../maths/geometry.js";
+import { distance, pointAt } from "../maths/geometry.js";
 import { clamp, minBy, range, sum } from "../maths/numbers.js";
 import { trunkLength } from "../pose/landmarks.js";
-import { pointAt } from "./bearings.js";
 import { groupColour, MOMENT_COLOUR } from "./colours.js";
 import {
   angleShapes,

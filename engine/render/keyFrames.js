@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { MOMENTS } from "../../rules/measurementList.js";
 import { clamp } from "../maths/numbers.js";
 import { together } from "../together.js";
-import { rawFormat } from "../video/ffmpeg.js";
+import { rawFormat } from "../video/ffmpegArguments.js";
 import { sharpFrames, storedFrame } from "../video/stillFrames.js";
 import { keyFrameShapes } from "./keyFrameShapes.js";
 import { DRAW_SCRIPT, runWithScript, subtitleScript } from "./subtitles.js";

@@ -1,5 +1,5 @@
 // Closed outlines in the drawing language of ASS subtitles.
-import { bearing, pointAt } from "./bearings.js";
+import { bearing, pointAt } from "../maths/geometry.js";
 
 /** The tag that starts a drawing whose coordinates are eighths of a pixel, as these are. */
 export const IN_EIGHTHS = String.raw`\p4`;

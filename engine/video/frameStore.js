@@ -2,7 +2,8 @@ import { fstatSync } from "node:fs";
 import { availableParallelism } from "node:os";
 import { CLIP_LIMITS } from "../../rules/clipLimits.js";
 import { ClipRefusal } from "../errors.js";
-import { frameReports, REPORT_FRAMES, runFfmpeg, sourceInput } from "./ffmpeg.js";
+import { runFfmpeg } from "./ffmpeg.js";
+import { frameReports, REPORT_FRAMES, sourceInput } from "./ffmpegArguments.js";
 import { fitPixels, pictureFilters } from "./pictureFilters.js";
 import { openScratchFile } from "./scratchFile.js";
 

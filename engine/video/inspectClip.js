@@ -5,7 +5,8 @@ import { text } from "node:stream/consumers";
 import { checkClip, checkSize, CLIP_LIMITS } from "../../rules/clipLimits.js";
 import { timingOfFrames } from "../../rules/frameTiming.js";
 import { ClipRefusal } from "../errors.js";
-import { runProgram, sourceInput } from "./ffmpeg.js";
+import { runProgram } from "./ffmpeg.js";
+import { sourceInput } from "./ffmpegArguments.js";
 import { orientationOf } from "./pictureFilters.js";
 
 const CAPTURE_RATE_TAG = "com.android.capture.fps";

@@ -1,6 +1,7 @@
 // Single frames, as { width, height, pixels } in the frame store's format.
 import { readSync } from "node:fs";
-import { frameReports, REPORT_FRAMES, runFfmpeg } from "./ffmpeg.js";
+import { runFfmpeg } from "./ffmpeg.js";
+import { frameReports, REPORT_FRAMES } from "./ffmpegArguments.js";
 import { decodeArguments } from "./frameStore.js";
 import { fitPixels, pictureFilters } from "./pictureFilters.js";
 

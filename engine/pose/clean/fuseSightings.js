@@ -1,5 +1,5 @@
 // Many sightings of one person, by different models on different crops, become one skeleton for each frame.
-import { maxBy, median, range } from "../../maths/numbers.js";
+import { maxBy, median, minBy, range } from "../../maths/numbers.js";
 import { ARM_PAIRS, BODY_TOP, skeletonHeat, wristLift } from "../landmarks.js";
 import { fitJoint } from "./fitJoint.js";
 import { matchSides, SIDED_JOINTS, untangleSides } from "./sideRepair.js";
@@ -83,7 +83,7 @@ export function fuseSightings(sightings, timesMs, { frames, swing } = {}) {
   const reference = smooth(outline, timesMs, lookedAt, SIDED_JOINTS);
   const matched = inOrder.map((sighting) => {
     const { points, frame } = sighting;
-    const nearest = reference[frame] ?? maxBy(outline, (other) => -Math.abs(other.frame - frame)).points;
+    const nearest = reference[frame] ?? minBy(outline, (other) => Math.abs(other.frame - frame)).points;
     return { ...sighting, points: doubtDroppedArm(matchSides(points, nearest), timesMs[frame], swing) };
   });
   const skeletons = smooth(matched, timesMs, frames ?? lookedAt, ALL_JOINTS);

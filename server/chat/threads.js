@@ -54,12 +54,14 @@ export const latestMessages = async (db, thread, count) =>
 export const replyTo = async (db, thread, requestKey) =>
   requestKey && messagesOf(db, thread).where("requestKey", "=", requestKey).executeTakeFirst();
 
+/** Another user may have taken the GUID since it was looked up. */
 const startThread = (trx, { userId, analysisId, threadId }) =>
   trx
     .insertInto("chatThreads")
     .values({ userId, analysisId, chosenId: threadId, ...(isGuid(threadId) && { id: threadId }) })
+    .onConflict((conflict) => conflict.column("id").doNothing())
     .returning("id")
-    .executeTakeFirstOrThrow();
+    .executeTakeFirstOrThrow(() => notFound("thread"));
 
 /** Stores a question with its reply, and returns the reply. The caller holds the user's lock. */
 export async function storeExchange(trx, found, { question, answer, requestKey }) {

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 import { shiftDay } from "../../../rules/calendarDays.js";
+import { findThread, storeExchange } from "../../../server/chat/threads.js";
 import { makeAcademy } from "../../support/academy.js";
 import { COLLAPSING } from "../../support/deliveries.js";
 import { sideClip } from "../../support/standInEngine.js";
@@ -109,6 +110,16 @@ test("a caller may start a thread under an id of its own", async () => {
   assert.equal((await ask(other, "hello", { threadId: guid.toUpperCase() })).status, 404);
   assert.equal((await ask(other, "hello", { threadId: "nets / 1" })).body.analysisId, null);
   assert.equal((await other.get("/chat?threadId=nets / 1")).body.messages.length, 2);
+});
+
+test("a GUID that another user takes while a reply is being stored is not found, and stays theirs", async () => {
+  const { db } = server.services;
+  const [slower, quicker] = [await server.signIn(), await server.signIn()];
+  const threadId = crypto.randomUUID();
+  const stillFree = await findThread(db, slower.id, { threadId });
+  await ask(quicker, "hello", { threadId });
+  await assert.rejects(storeExchange(db, stillFree, { question: "hello", answer: "Hello!" }), { status: 404 });
+  assert.equal((await quicker.get(`/chat?threadId=${threadId}`)).body.messages.length, 2);
 });
 
 test("the coach knows a long streak, and a jump in bowling after a long rest", async () => {

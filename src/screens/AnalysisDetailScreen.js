@@ -22,9 +22,11 @@ import ProgressCard from "../components/status/ProgressCard";
 import { deleteAnalysis } from "../state/analysisActions";
 import { failureText } from "../utils/failureText";
 
-function CorrectionNotice({ correction }) {
+function CorrectionNotice({ correction, unanswered }) {
   const { t } = useTranslation();
   if (!correction) return null;
+  if (correction.status === "pending" && unanswered)
+    return <Notice tone="warning" title={t("status.unreachable.title")} text={t("status.unreachable.text")} />;
   if (correction.status === "pending")
     return <Notice icon="hourglass" title={t("detail.updating")} text={t("detail.updatingText")} />;
   return <Notice tone="warning" title={t("detail.notMoved")} text={failureText({ code: correction.failCode })} />;
@@ -57,6 +59,7 @@ export default function AnalysisDetailScreen({ navigation, route }) {
   const [cue, setCue] = useState({ clipIndex: 0 });
   const analysis = query.data;
   const caption = useAnalysisCaption(analysis);
+  const unanswered = query.error?.temporary;
   const sample = id === SAMPLE_ID;
 
   function openTab(name) {
@@ -71,11 +74,13 @@ export default function AnalysisDetailScreen({ navigation, route }) {
 
   function content() {
     if (analysis.status === "failed") return <ErrorState error={{ code: "no_result" }} onRetry={query.refetch} />;
+    if (analysis.status !== "done" && unanswered)
+      return <ProgressCard title={t("status.unreachable.title")} text={t("status.unreachable.text")} />;
     if (analysis.status !== "done")
       return <ProgressCard title={t("status.working.tracking")} text={t("status.mayLeave")} />;
     return (
       <>
-        <CorrectionNotice correction={analysis.correction} />
+        <CorrectionNotice correction={analysis.correction} unanswered={unanswered} />
         <OpenTab
           {...{ analysis, tab, cue }}
           onCue={setCue}

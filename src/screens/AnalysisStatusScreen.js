@@ -32,14 +32,18 @@ function Finished({ analysis }) {
   );
 }
 
-function Progress({ analysis, upload }) {
+function Progress({ analysis, upload, unanswered }) {
   const { t } = useTranslation();
   const status = analysis?.status ?? "uploading";
   if (status === "failed" || (status === "uploading" && upload?.refusal))
     return <Failure analysis={analysis} upload={upload} />;
+  // An upload from this phone tells of its own connection.
+  const outOfTouch = unanswered && status !== "done" && !(status === "uploading" && upload);
   return (
     <>
-      {status === "uploading" ? (
+      {outOfTouch ? (
+        <ProgressCard title={t("status.unreachable.title")} text={t("status.unreachable.text")} />
+      ) : status === "uploading" ? (
         <Uploading upload={upload} analysis={analysis} />
       ) : status === "done" ? (
         <Finished analysis={analysis} />
@@ -50,7 +54,7 @@ function Progress({ analysis, upload }) {
           fraction={status === "tracking" ? analysis.progress : undefined}
         />
       )}
-      <StatusSteps status={status} tier={(analysis ?? upload.request).tier} />
+      <StatusSteps status={status} tier={(analysis ?? upload.request).tier} outOfTouch={outOfTouch} />
     </>
   );
 }
@@ -94,7 +98,7 @@ export default function AnalysisStatusScreen({ navigation, route }) {
   return (
     <Screen title={t("status.title")} footer={footer()} className="max-w-[560px]">
       {analysis || upload ? (
-        <Progress analysis={analysis} upload={upload} />
+        <Progress analysis={analysis} upload={upload} unanswered={query.error?.temporary} />
       ) : id ? (
         <QueryState query={query} />
       ) : (

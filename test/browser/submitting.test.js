@@ -9,6 +9,7 @@ import { waitFor } from "../support/waitFor.js";
 import {
   analysesOf,
   offerFile,
+  openLatestAnalysis,
   openNewAnalysis,
   openResults,
   pickClip,
@@ -169,6 +170,41 @@ test("an analysis can be cancelled, retried and deleted", async () => {
   await page.getByRole("dialog").getByRole("button", { name: "Delete analysis" }).click();
   await seeText(page, "Every delivery that you analyse is kept here");
   assert.deepEqual(await analysesOf(bowler), []);
+});
+
+test("while the server cannot be reached, Analysis Status says so, and then carries on by itself", async () => {
+  const { page } = await app.open();
+  const hold = join(app.server.folder, "server-is-back");
+  await openNewAnalysis(page);
+  await pickClip(page, "Side-on", scripted({ hold }));
+  await submitAnalysis(page);
+  await seeText(page, "Following 33 body points");
+
+  await page.route("**/analyses/*", (route) => route.abort("connectionrefused"));
+  await seeText(page, "The server cannot be reached");
+  await seeText(page, "The app keeps trying");
+  assert.equal(await page.getByRole("progressbar").count(), 0);
+  assert.equal(await page.getByText("The work carries on").count(), 0);
+
+  await page.unrouteAll();
+  await seeText(page, "The work carries on");
+  writeFileSync(hold, "");
+  await openResults(page);
+});
+
+test("a moment being moved does not hide a server that cannot be reached", async () => {
+  const bowler = await app.server.signIn();
+  const hold = join(app.server.folder, "move-it");
+  const { clips } = await bowler.analyse(sideClip({ onCorrect: { hold } }));
+  await bowler.put(`/clips/${clips[0].id}/events/release`, { frameIndex: 174 });
+  const { page } = await app.open({ bowler });
+  await openLatestAnalysis(page);
+
+  await page.route("**/analyses/*", (route) => route.fulfill({ status: 502, body: "Bad Gateway" }));
+  await seeText(page, "The app keeps trying");
+  await page.unrouteAll();
+  await page.getByText("The app keeps trying").waitFor({ state: "detached" });
+  writeFileSync(hold, "");
 });
 
 test("when another phone has spent the free analysis, the Store opens and the upload waits for a credit", async () => {

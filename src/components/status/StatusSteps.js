@@ -7,7 +7,8 @@ import Icon from "../Icon";
 
 const STEPS = ["uploading", "queued", "tracking", "reporting", "done"];
 
-export default function StatusSteps({ status, tier }) {
+/** While `outOfTouch`, `status` is only the last that was heard, so nothing spins. */
+export default function StatusSteps({ status, tier, outOfTouch }) {
   const { t } = useTranslation();
   const reached = status === "done" ? STEPS.length : STEPS.indexOf(status);
   return (
@@ -18,7 +19,9 @@ export default function StatusSteps({ status, tier }) {
         return (
           <View key={step} role="listitem" className="flex-row items-center gap-3">
             <View className="h-6 w-6 items-center justify-center">
-              {position === reached ? (
+              {position === reached && outOfTouch ? (
+                <Icon name="cloud-offline" size={24} tone="warning" />
+              ) : position === reached ? (
                 <ActivityIndicator aria-label={t("status.now")} color={colours.action.DEFAULT} />
               ) : (
                 <Icon

@@ -5,11 +5,24 @@ const GUTTER = 10;
 const FRAME_WIDTH = (WIDTH - 2 * GUTTER) / 3;
 const TALLEST_FRAME = 210;
 
+const movedIn = (events) => events.filter(({ corrected }) => corrected).map(({ type }) => type);
+
+export function drawMovedMoments(sheet, { clips }, words) {
+  const moments = clips.flatMap(({ view, events }) =>
+    movedIn(events).map((type) => `${words.moment(type)} (${words.view(view)})`),
+  );
+  if (moments.length === 0) return;
+  sheet.block(
+    [STYLES.strong, words.t("report.movedMoments", { moments: moments.join(", ") })],
+    [STYLES.small, words.t("report.movedNote")],
+  );
+}
+
 /** `images` maps each key frame's URL to its JPEG. */
 export function drawKeyFrames(sheet, { clips }, words, images) {
   const { doc } = sheet;
   const shown = clips.filter(({ keyFrames }) => keyFrames.length > 0);
-  shown.forEach(({ view, keyFrames }, clipIndex) => {
+  shown.forEach(({ view, events, keyFrames }, clipIndex) => {
     const pictures = keyFrames.map(({ imageUrl }) => doc.openImage(images.get(imageUrl)));
     const height = Math.min(
       TALLEST_FRAME,
@@ -24,12 +37,14 @@ export function drawKeyFrames(sheet, { clips }, words, images) {
     const left = (index) => index * (FRAME_WIDTH + GUTTER);
     pictures.forEach((picture, index) => doc.image(picture, MARGIN + left(index), top, { fit: [FRAME_WIDTH, height] }));
     doc.y = top + height + 4;
+    const caption = (type) =>
+      movedIn(events).includes(type) ? `${words.moment(type)} · ${words.t("report.moved")}` : words.moment(type);
     sheet.row(
       keyFrames.map(({ eventType, note }, index) => ({
         x: left(index),
         width: FRAME_WIDTH,
         lines: [
-          [STYLES.label, words.moment(eventType)],
+          [STYLES.label, caption(eventType)],
           [STYLES.note, note],
         ],
       })),

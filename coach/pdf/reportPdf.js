@@ -3,7 +3,7 @@ import { removeForbiddenDeep } from "../forbidden.js";
 import { coachWords } from "../say.js";
 import { drawDrills, drawFindings, drawPlan, drawScorecard } from "./advicePages.js";
 import { drawBowlerName } from "./bowlerName.js";
-import { drawKeyFrames, drawMeasurements } from "./deliveryPages.js";
+import { drawKeyFrames, drawMeasurements, drawMovedMoments } from "./deliveryPages.js";
 import { openSheet, STYLES, WIDTH } from "./sheet.js";
 
 const SCORE_WIDTH = 110;
@@ -37,6 +37,7 @@ export function reportPdf({ analysis, bowlerName, date, images }) {
 
   const sheet = openSheet({ title: words.t("report.title"), lang: lang === "hinglish" ? "hi-Latn" : lang });
   drawHead(sheet, shown, { bowlerName, date }, words);
+  drawMovedMoments(sheet, shown, words);
   for (const draw of [drawScorecard, drawFindings, drawKeyFrames, drawMeasurements, drawPlan, drawDrills]) {
     draw(sheet, shown, words, images);
   }

@@ -10,11 +10,12 @@ import { COLLAPSING, measured } from "../support/deliveries.js";
 import { pdfText } from "../support/pdfText.js";
 import { GREY_JPEG } from "../support/standInEngine.js";
 
-function pdfOf({ lang = "en", bowlerName, change = (analysis) => analysis }) {
+function pdfOf({ lang = "en", bowlerName, moved = [], change = (analysis) => analysis }) {
   const measurements = measured(COLLAPSING);
+  const events = MOMENTS.map((type) => ({ type, corrected: moved.includes(type) }));
   const clips = [
-    { view: "side", keyFrames: MOMENTS.map((eventType) => ({ eventType, imageUrl: eventType })) },
-    { view: "front", keyFrames: [] },
+    { view: "side", events, keyFrames: MOMENTS.map((eventType) => ({ eventType, imageUrl: eventType })) },
+    { view: "front", events: [], keyFrames: [] },
   ];
   const analysis = change({ clips, measurements, ...writeReport({ measurements, lang, startDate: "2027-01-06" }) });
   return reportPdf({
@@ -60,6 +61,26 @@ for (const lang of LANGUAGES) {
       .match(/(?<=xMax=")[\d.]+/g)
       .map(Number);
     assert.ok(rightEdges.reduce((a, b) => Math.max(a, b)) < 556);
+  });
+}
+
+for (const lang of LANGUAGES) {
+  test(`a report in ${lang} names the moments moved by hand on its first page, and marks their key frames`, async () => {
+    const words = wording(lang);
+    const { moved, movedMoments } = COACH_WORDS[lang].report;
+    // Shaped Devanagari comes back with some of its vowel signs out of place.
+    const letters = (text) => text.replace(/\P{L}/gu, "");
+    const pdf = await pdfOf({ lang, moved: ["ffc", "release"] });
+    const named = ["ffc", "release"].map((type) => words.moment(type) + words.view("side")).join();
+    const firstPage = poppler("pdftotext", ["-raw", "-l", "1", "-", "-"], pdf);
+    assert.ok(letters(firstPage).includes(letters(movedMoments.replace("{{moments}}", named))), firstPage);
+
+    const text = letters(poppler("pdftotext", ["-raw", "-", "-"], pdf));
+    const marked = MOMENTS.filter((type) => text.includes(letters(words.moment(type) + moved)));
+    assert.deepEqual(marked, ["ffc", "release"]);
+
+    const untouched = letters(pdfText(await pdfOf({ lang })));
+    for (const mark of [moved, movedMoments.split(":")[0]]) assert.ok(!untouched.includes(letters(mark)), mark);
   });
 }
 

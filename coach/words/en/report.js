@@ -14,6 +14,10 @@ export default {
     noStrengths: "This delivery shows no clear strength yet in what could be measured.",
     drills: "Drills",
     howTo: "How to do each exercise",
+    moved: "Moved by hand",
+    movedMoments: "Moments moved by hand: {{moments}}.",
+    movedNote:
+      "The measurements at these moments, and the scores that rest on them, come from the chosen frames, not from those that the app found.",
     keyFrames: "Key frames",
     measurements: "Measurements",
     unsupported: "Not measured",

@@ -14,6 +14,10 @@ export default {
     noStrengths: "Jo naapa ja saka, usmein is ball par abhi koi saaf taakat nahi dikhi.",
     drills: "Drills",
     howTo: "Har exercise kaise karein",
+    moved: "Haath se badla gaya",
+    movedMoments: "Haath se badle gaye moments: {{moments}}.",
+    movedNote:
+      "In moments ke measurements aur un par bane scores chune gaye frames se liye gaye hain, app ke dhoondhe frames se nahi.",
     keyFrames: "Key frames",
     measurements: "Measurements",
     unsupported: "Naapa nahi ja saka",

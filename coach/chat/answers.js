@@ -2,7 +2,8 @@ import { workloadNotes } from "../../rules/bowlingWorkload.js";
 import { shiftDay } from "../../rules/calendarDays.js";
 import { PLAN_WEEKS, planPosition } from "../../rules/planCalendar.js";
 import { streakOver, weekTotals } from "../../rules/trainingWeek.js";
-import { DRILLS } from "../drills.js";
+import { CATEGORIES } from "../bands.js";
+import { DRILLS, DRILLS_FOR_GAP } from "../drills.js";
 import { describeDose } from "../plan/describe.js";
 
 // An answer is a list of paragraphs, made from a briefing (see briefing.js).
@@ -108,13 +109,24 @@ function aboutUnsupported({ measurements, words }) {
   return orElse(byReason, words.t("chat.allMeasured"));
 }
 
-// With no gap to mend, the bowler still gets something to do.
-const keepItUp = (t) => [t("report.noGaps"), `${t("chat.tryDrill")} ${howTo("target_bowls", t)}`].join("\n");
+/** With no gap to mend, the bowler still learns where the most points went, and gets something to do. */
+function withoutGaps({ scorecard }, t) {
+  const advice = (drillId) => [t("report.noGaps"), `${t("chat.tryDrill")} ${howTo(drillId, t)}`];
+  const least = Math.min(...scorecard.map(({ score }) => score));
+  if (least === 10) return advice("target_bowls").join("\n");
+
+  const lowest = scorecard.filter(({ score }) => score === least);
+  const lines = lowest.map(({ name, score, low, high }) =>
+    high > low ? `• ${name}: ${score}/10 (${t("report.scoreRange", { low, high })})` : `• ${name}: ${score}/10`,
+  );
+  const { id, topic = id } = CATEGORIES.find((category) => category.id === lowest[0].category);
+  return [t("chat.lowest"), ...lines, ...advice(DRILLS_FOR_GAP[topic][0])].join("\n");
+}
 
 const gaps = fromReport((report, t) =>
   orElse(
     ofKind(report, "gap").map((gap, index) => `${index + 1}. ${withDrill(gap, t)}`),
-    keepItUp(t),
+    withoutGaps(report, t),
   ),
 );
 
@@ -140,7 +152,7 @@ const ANSWERS = {
   ],
   drills: fromReport((report, t) => {
     const list = ({ title, drillIds }) => [title, ...drillIds.slice(0, 3).map((id) => `• ${howTo(id, t)}`)].join("\n");
-    return orElse(ofKind(report, "gap").map(list), keepItUp(t));
+    return orElse(ofKind(report, "gap").map(list), withoutGaps(report, t));
   }),
   today: planDay("today", 0),
   tomorrow: planDay("tomorrow", 1),

@@ -4,6 +4,7 @@ import { answerOn } from "../../coach/chat/answers.js";
 import { brief } from "../../coach/chat/briefing.js";
 import { CUES, findTopics } from "../../coach/chat/findTopics.js";
 import { coachReply } from "../../coach/chat/reply.js";
+import { DRILLS_FOR_GAP } from "../../coach/drills.js";
 import { removeForbidden } from "../../coach/forbidden.js";
 import { writeReport } from "../../coach/report.js";
 import { COACH_WORDS } from "../../coach/say.js";
@@ -37,6 +38,27 @@ test("every topic has a whole answer in every language, whatever the bowler has"
 test("a bowler with no gap who asks what to work on still gets a drill", async () => {
   const answer = await reply("what should I work on?", { ...FULL, measurements: measured(BRACED) });
   assert.match(answer, /no clear gap.*\nTry this\. Target bowls: Put a towel/);
+});
+
+test("with no gap, the weakest area is the lowest-scoring category, and the drill is for it", async () => {
+  const nearlyBraced = { ...BRACED, front_knee_release: 153 };
+  const bowler = { ...FULL, measurements: measured(nearlyBraced) };
+  const asked = {
+    en: "what is my weakest area?",
+    hi: "मेरी सबसे बड़ी कमज़ोरी क्या है?",
+    hinglish: "meri sabse badi kamzori kya hai?",
+  };
+  for (const [lang, question] of Object.entries(asked)) {
+    const { chat, report, drills } = COACH_WORDS[lang];
+    const { name } = writeReport({ ...bowler, lang, startDate: today }).scorecard.find(({ score }) => score === 7);
+    const [heading, lowest, verdict, drill] = (await reply(question, bowler)).split("\n");
+    assert.deepEqual([heading, verdict], [chat.lowest, report.noGaps]);
+    assert.match(lowest, new RegExp(`^• ${name}: 7/10 \\(.*6.*8`));
+    assert.ok(drill.includes(drills[DRILLS_FOR_GAP.front_leg[0]].name), drill);
+  }
+
+  const tied = { ...FULL, measurements: measured({ ...nearlyBraced, trunk_flexion: 16 }) };
+  assert.match(await reply(asked.en, tied), /Front-leg brace: 7\/10.*\n• Trunk drive: 7\/10/);
 });
 
 test("no answer about a pose analysis gives away the report", () => {

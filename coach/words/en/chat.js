@@ -10,6 +10,7 @@ export default {
   allMeasured: "Every measurement in this analysis has a value.",
   unmeasured: "Not measured: {{names}}. {{reason}}",
   score: "Your action score is {{score}} out of 100: the average of these categories, times ten.",
+  lowest: "Your lowest score:",
   tryDrill: "Try this.",
   today: "Today is week {{week}}, day {{day}} of your plan.",
   tomorrow: "Tomorrow is week {{week}}, day {{day}} of your plan.",

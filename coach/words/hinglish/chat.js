@@ -11,6 +11,7 @@ export default {
   allMeasured: "Is analysis mein har measurement mil gaya hai.",
   unmeasured: "Yeh naape nahi ja sake: {{names}}. {{reason}}",
   score: "Aapka action score 100 mein se {{score}} hai: in categories ka average, guna das.",
+  lowest: "Aapka sabse kam score:",
   tryDrill: "Yeh try karo.",
   today: "Aaj aapke plan ka hafta {{week}}, din {{day}} hai.",
   tomorrow: "Kal aapke plan ka hafta {{week}}, din {{day}} hai.",

@@ -1,4 +1,4 @@
-// The fixture is everything that release 0.1 keeps in AsyncStorage, taken from the running app. Never edit it: every
+// Each fixture is everything that a release keeps in AsyncStorage, taken from the running app. Never edit one: every
 // later release has to open it whole, and adds a fixture of its own when it changes what is stored.
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render, screen } from "@testing-library/react-native";
@@ -9,7 +9,8 @@ import { useReceipts } from "../../src/state/receipts";
 import { useTimerStore } from "../../src/state/sessionTimer";
 import { useTrainingLog } from "../../src/state/trainingLog";
 import { writeToken } from "../../src/utils/tokenVault";
-import STORED from "./fixtures/storedState-0.1.json";
+import STORED_0_1 from "./fixtures/storedState-0.1.json";
+import STORED_0_2 from "./fixtures/storedState-0.2.json";
 import { press } from "./support/press";
 
 jest.mock("expo-file-system", () => require("./support/phoneFiles"));
@@ -20,41 +21,57 @@ jest.mock("expo-video", () => {
   return { useVideoPlayer: () => player, VideoView: () => null };
 });
 
-const storedAt = (part) => JSON.parse(Object.entries(STORED).find(([key]) => key.includes(part))[1]).state;
+const entry = (stored, part) => JSON.parse(Object.entries(stored).find(([key]) => key.includes(part))[1]);
 
-beforeEach(async () => {
-  jest.useFakeTimers();
-  global.fetch = () => Promise.reject(new TypeError("Network request failed"));
-  await AsyncStorage.multiSet(Object.entries(STORED));
-  await writeToken("token");
-  await render(<App />);
-  await screen.findByText("Hello, Bowler");
-});
-afterEach(() => queryClient.clear());
+const RELEASES = [
+  { release: "0.1", stored: STORED_0_1, log: entry(STORED_0_1, ":training-log").state },
+  {
+    release: "0.2",
+    stored: STORED_0_2,
+    log: {
+      sessions: [...entry(STORED_0_2, ":unsent:6f69dd3c"), ...entry(STORED_0_2, ":month:2027-01")],
+      pendingDeletes: ["session-15568-2"],
+      cursor: 1799233326369,
+    },
+  },
+];
 
-test("work that has not reached the server is all there", () => {
-  expect(useClipOutbox.getState()).toMatchObject({
-    draft: { side: { name: "delivery.mp4", facts: { frameCount: 540 } } },
-    uploads: [
-      { analysisId: null, request: { tier: "full", clips: [{ view: "side" }] }, fileKeys: [expect.any(String)] },
-    ],
+describe.each(RELEASES)("what release $release stored", ({ stored, log }) => {
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    global.fetch = () => Promise.reject(new TypeError("Network request failed"));
+    await AsyncStorage.clear();
+    await AsyncStorage.multiSet(Object.entries(stored));
+    await writeToken("token");
+    await render(<App />);
+    await screen.findByText("Hello, Bowler");
   });
-  expect(useReceipts.getState().waiting).toMatchObject([{ productId: "credits_1" }]);
-  expect(useTrainingLog.getState()).toMatchObject(storedAt(":training-log"));
-  expect(useTrainingLog.getState().sessions.map(({ syncState }) => syncState)).toEqual(["local", "synced"]);
-  expect(useTimerStore.getState().timer).toMatchObject({ type: "bowling", taps: [6, 1] });
-});
+  afterEach(() => queryClient.clear());
 
-test("with no connection, the phone's app shows the waiting upload and the last result", async () => {
-  await screen.findByText("Waiting to upload");
-  await press(/Latest analysis/);
-  await press("Front-foot contact");
-  expect(screen.getByText(/Look for a long front leg/)).toBeOnTheScreen();
+  test("work that has not reached the server is all there", () => {
+    expect(useClipOutbox.getState()).toMatchObject({
+      draft: { side: { name: "delivery.mp4", facts: { frameCount: 540 } } },
+      uploads: [
+        { analysisId: null, request: { tier: "full", clips: [{ view: "side" }] }, fileKeys: [expect.any(String)] },
+      ],
+    });
+    expect(useReceipts.getState().waiting).toMatchObject([{ productId: "credits_1" }]);
+    expect(useTrainingLog.getState()).toMatchObject(log);
+    expect(useTrainingLog.getState().sessions.map(({ syncState }) => syncState)).toEqual(["local", "synced"]);
+    expect(useTimerStore.getState().timer).toMatchObject({ type: "bowling", taps: [6, 1] });
+  });
 
-  await press("Key frames", "tab");
-  expect(screen.getByRole("button", { name: "Zoom: Release" })).toBeOnTheScreen();
+  test("with no connection, the phone's app shows the waiting upload and the last result", async () => {
+    await screen.findByText("Waiting to upload");
+    await press(/Latest analysis/);
+    await press("Front-foot contact");
+    expect(screen.getByText(/Look for a long front leg/)).toBeOnTheScreen();
 
-  await press("Measurements", "tab");
-  const [{ value }] = storedAt('cache-["analysis",').data.measurements;
-  expect(screen.getByTestId("front_knee_ffc")).toHaveTextContent(`${value}°`, { exact: false });
+    await press("Key frames", "tab");
+    expect(screen.getByRole("button", { name: "Zoom: Release" })).toBeOnTheScreen();
+
+    await press("Measurements", "tab");
+    const [{ value }] = entry(stored, 'cache-["analysis",').state.data.measurements;
+    expect(screen.getByTestId("front_knee_ffc")).toHaveTextContent(`${value}°`, { exact: false });
+  });
 });

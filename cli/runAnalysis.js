@@ -13,7 +13,7 @@ import { resultTable } from "./resultTable.js";
 // The option that mends a refusal, where there is one.
 const OPTION_FOR = {
   no_clips: "--side FILE",
-  low_fps_or_slowed: "--capture-fps 240",
+  low_fps_or_slowed: "--capture-fps N if it was slowed, --allow-low-fps if it was not",
   low_fps: "--allow-low-fps",
 };
 

@@ -11,7 +11,7 @@ const GRAVITY = 12;
 const MOST_RATE_ERROR = 1.55;
 const CENTRE_NOISE = 0.015;
 const LEAST_FALL = 0.06;
-const [QUICKEST_SWING_MS, SLOWEST_SWING_MS] = [85, 380];
+const [QUICKEST_SWING_MS, USUAL_SWING_MS, SLOWEST_SWING_MS] = [85, 170, 380];
 // A change of speed shows both in the bowler's travel and in their legs. Speeds are in leg lengths for each swing's time.
 const [MOST_TRAVEL_JUMP, MOST_WORK_JUMP] = [1.7, 1.3];
 const LEAST_SPEED = 0.2;
@@ -78,12 +78,16 @@ function speedJumps(poses, { instants: { ffc }, swing: { upMs, downMs, spanMs, d
   });
 }
 
+/** What to multiply a clip's times by to read its delivery: 1, unless no arm swings at that pace. */
+export const stretchFor = ({ spanMs }) =>
+  spanMs < QUICKEST_SWING_MS || spanMs > SLOWEST_SWING_MS ? USUAL_SWING_MS / spanMs : 1;
+
 /** Returns a function that gives the reason not to trust the time between two instants, if there is one. */
-export function checkClock(poses, delivery, { fpsSource, fps }) {
+export function checkClock({ poses, found: delivery, track: { fpsSource, fps } }) {
   const { swing, instants } = delivery;
   const rates = fallRates(poses, delivery);
   const wrongFall = rates && (rates[0] > MOST_RATE_ERROR || rates[1] < 1 / MOST_RATE_ERROR);
-  const wrongSwing = swing.spanMs < QUICKEST_SWING_MS || swing.spanMs > SLOWEST_SWING_MS;
+  const wrongSwing = stretchFor(swing) !== 1;
   // Only an export changes speed part-way. It either needs its rate stated, or plays at 60 fps and passes for real time.
   const mayChange = fpsSource !== "timestamps" || (fps > 50 && fps < 70);
   const jumps = mayChange ? speedJumps(poses, delivery) : [];

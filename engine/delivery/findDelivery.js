@@ -47,15 +47,15 @@ function findFeet(poses, swing, release, leg) {
   const scale = { ...swing, leg };
   const front = footPlant(
     poses,
-    { side: 1 - side, fromMs: (upMs + releaseMs) / 2, toMs: releaseMs + spanMs / 4 },
+    { side: 1 - side, role: "front", fromMs: (upMs + releaseMs) / 2, toMs: releaseMs + spanMs / 4 },
     scale,
   );
   const stances = findStances(between(poses, 0, releaseMs), swing, leg)
     .filter(({ fromMs }) => fromMs < upMs)
     .slice(-RUN_UP_STEPS - 1);
   if (!(stances.at(-1)?.toMs > upMs - LONGEST_STRIDE * spanMs)) return { front, runUp: [] };
-  const plants = stances.map((stance) => footPlant(poses, stance, scale));
-  const back = plants.pop();
+  const back = footPlant(poses, { ...stances.at(-1), role: "back" }, scale);
+  const plants = stances.slice(0, -1).map((stance) => footPlant(poses, { ...stance, role: "runUp" }, scale));
   // The bound is from the other foot. The same one twice is a missed step, unless only its label is wrong.
   const missed = plants.at(-1)?.side === back.side && !isOneFlight(poses, plants.at(-1).leaving, back.landing, scale);
   const lastInAir = plants.findLastIndex((plant) => !isOnGround(plant, back, front, leg));

@@ -9,7 +9,15 @@ import { aheadOfHips, between, frameGapMs, isOutside, nearestPose, SIDES } from 
 // A real foot rolls and slides while it is planted, so a gap `along` the ground counts for less than one above it.
 // Landmarks wander on a still foot, so the time is read where the gap passes FAR and `near`, and carried on.
 const LANDING = { parts: ["heel", "toe"], along: 0.45, near: 0.045, carry: 0.2, lean: 0.2, sharpestMs: 3.5 };
-const LEAVING = { parts: ["toe"], along: 0.45, near: 0.05, carry: 0.35, lean: 0, sharpestMs: 10 };
+const PUSH_OFF = { parts: ["toe"], along: 0.45, near: 0.05, carry: 0.35, lean: 0, sharpestMs: 10 };
+// The delivery stride's feet peel off more slowly than a runner's. The back one lingers on tiptoe, where the model
+// draws it too short, so its toe is up only by as much as its ankle is out of reach of the ground.
+const LEAVING = {
+  runUp: PUSH_OFF,
+  back: { ...PUSH_OFF, sharpestMs: 14, onTiptoe: true },
+  front: { ...PUSH_OFF, sharpestMs: 14 },
+};
+const TIPTOE_PLAY = 0.01;
 // How much of the stay beside one of its ends, in swings' time, gives the foot's resting place there.
 const BESIDE = 0.5;
 const PARTS = { heel: HEELS, toe: TOES, ankle: ANKLES };
@@ -52,7 +60,7 @@ function restingPlace(core, side, drift) {
 }
 
 /** The foot in each of `outward`, with its gap from the resting place. It is followed by nearness, not by its label. */
-function feetAlong(outward, place, { parts, along }, leg) {
+function feetAlong(outward, place, { parts, along, onTiptoe }, leg) {
   let previous = place.ankle;
   return outward.map((pose) => {
     const spotOf = (joint) => {
@@ -64,10 +72,13 @@ function feetAlong(outward, place, { parts, along }, leg) {
       (each) => distance(spotOf(ANKLES[each]), previous) * (each === place.side ? 1 : OTHER_FOOT_HANDICAP),
     );
     previous = spotOf(ANKLES[side]);
+    const ankleReach = distance(place.ankle, place.toe) + TIPTOE_PLAY * leg;
+    const mostLift = onTiptoe ? place.toe[1] - previous[1] - ankleReach : Infinity;
     const gaps = parts.map((part) => {
       const [[x, y], rest] = [spotOf(PARTS[part][side]), place[part]];
       // A foot below its resting place is not in the air.
-      return Math.hypot((x - rest[0]) * (place.drift ? DRIFTING_ALONG : along), Math.max(0, rest[1] - y)) / leg;
+      const lift = Math.max(0, Math.min(rest[1] - y, mostLift));
+      return Math.hypot((x - rest[0]) * (place.drift ? DRIFTING_ALONG : along), lift) / leg;
     });
     const landmarks = [HEELS, TOES].map((pair) => pose.points[pair[side]]);
     return { ms: pose.ms, gap: Math.min(...gaps), landmarks, side };
@@ -107,10 +118,10 @@ function edgeOfStay(feet, { near, carry, lean, sharpestMs }, slipMs) {
 }
 
 /**
- * `side`'s foot is surely planted from `fromMs` to `toMs`. Returns its resting place, and its landing and leaving, each
- * as { ms, errorMs } or { unseen: "outside" | "timing" }.
+ * `side`'s foot is surely planted from `fromMs` to `toMs`, in the `role` "runUp", "back" or "front". Returns its resting
+ * place, and its landing and leaving, each as { ms, errorMs } or { unseen: "outside" | "timing" }.
  */
-export function footPlant(poses, { side, fromMs, toMs, ...stance }, { leg, spanMs, direction }) {
+export function footPlant(poses, { side, fromMs, toMs, role, ...stance }, { leg, spanMs, direction }) {
   const slackMs = frameGapMs(poses, fromMs) / 4;
   const within = between(poses, fromMs - slackMs, toMs + slackMs);
   const core = within.length ? within : [nearestPose(poses, (fromMs + toMs) / 2)];
@@ -140,7 +151,7 @@ export function footPlant(poses, { side, fromMs, toMs, ...stance }, { leg, spanM
     const fine = edgeOfStay(feetAlong(outwardFrom(beside[0].ms), near, settings, leg), settings, LONGEST_SLIP * spanMs);
     return fine.unseen ? rough : fine;
   }
-  const [landing, leaving] = [edge(-1, LANDING), edge(1, LEAVING)];
+  const [landing, leaving] = [edge(-1, LANDING), edge(1, LEAVING[role])];
   // A foot pushes off from behind the hips. One that seems to leave sooner was lost, or moved with the camera.
   const early =
     !leaving.unseen && aheadOfHips(nearestPose(poses, leaving.ms).points, side, direction) > -LEAST_PUSH * leg;

@@ -3,7 +3,7 @@ import { range } from "../maths/numbers.js";
 import { HEELS, SHOULDERS, TOES, WRISTS } from "../pose/landmarks.js";
 import { frameGapMs, legJoints, nearestPose } from "./body.js";
 import { checkCamera } from "./checkCamera.js";
-import { checkClock } from "./checkClock.js";
+import { checkClock, stretchFor } from "./checkClock.js";
 import { findDelivery } from "./findDelivery.js";
 import { measureAngles } from "./measureAngles.js";
 import { measureSteps } from "./measureSteps.js";
@@ -19,6 +19,19 @@ function problemWith(poses, camera, trackingOk) {
   if (!trackingOk) return "poor_tracking";
   if (!camera) return "no_delivery";
   return camera.notSquare ? "not_square" : null;
+}
+
+/** A track with its poses, and the delivery that the tracker studied: null if it saw none. */
+function sceneOf(track) {
+  const poses = posesOf(track);
+  return { track, poses, found: track.deliveryFrame === null ? null : findDelivery(poses, track.deliveryFrame) };
+}
+
+/** Moments are found by how fast feet and arm move, so a clip whose rate is far out is read at a bowler's usual pace. */
+function atUsualPace(scene) {
+  const stretch = scene.found ? stretchFor(scene.found.swing) : 1;
+  if (stretch === 1) return scene;
+  return sceneOf({ ...scene.track, timesMs: scene.track.timesMs.map((ms) => ms * stretch) });
 }
 
 /** Gives each instant its frame and that frame's pose, with the user's corrections in place of what was found. */
@@ -62,11 +75,10 @@ const jointsFor = (side) => ({
  * Measures one clip's track. `arm` is the profile's setting, which only ever causes a notice: the bowling arm and the
  * front leg are found from the movement. `corrections` maps a moment to the frame that the user chose for it.
  */
-export function readDelivery(track, { view, arm, corrections = {} }) {
-  const poses = posesOf(track);
+export function readDelivery(storedTrack, { view, arm, corrections = {} }) {
+  const asTimed = sceneOf(storedTrack);
+  const { track, poses, found } = atUsualPace(asTimed);
   const trackingOk = isTrackingOk(track.frames);
-  // The tracker says which delivery it studied, or with null that it saw none.
-  const found = track.deliveryFrame === null ? null : findDelivery(poses, track.deliveryFrame);
   const camera = found && checkCamera(poses, found, track, view);
   const problem = problemWith(poses, camera, trackingOk);
   const side = found?.swing.side ?? Math.abs(ARMS.indexOf(arm));
@@ -85,7 +97,7 @@ export function readDelivery(track, { view, arm, corrections = {} }) {
 
   const delivery = { ...found, instants: placeInstants(found.instants, corrections, poses, track) };
   const { results, liveAngle } = measureAngles(poses, delivery, camera);
-  if (view === "side") Object.assign(results, measureSteps(poses, delivery, camera, checkClock(poses, found, track)));
+  if (view === "side") Object.assign(results, measureSteps(poses, delivery, camera, checkClock(asTimed)));
   const seen = Object.entries(delivery.instants).filter(([name, { unseen }]) => !unseen && name !== "armLevel");
   const moments = Object.fromEntries(seen.map(([name, { frame }]) => [name, frame]));
   const series = (name) =>

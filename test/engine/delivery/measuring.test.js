@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { truthOf, variation } from "../../../drawn/index.js";
+import { distance } from "../../../engine/maths/geometry.js";
 import { range } from "../../../engine/maths/numbers.js";
-import { ARM_PAIRS, LEG_PAIRS, swapSides } from "../../../engine/pose/landmarks.js";
+import { ANKLES, ARM_PAIRS, LEG_PAIRS, swapSides, TOES } from "../../../engine/pose/landmarks.js";
 import { MEASUREMENTS, MOMENTS } from "../../../rules/measurementList.js";
 import { assertNear } from "../../support/assertNear.js";
 import { perfectTrack, read, resampled } from "./tracks.js";
@@ -74,6 +75,20 @@ test("contacts are still found when a pan was not measured, and step lengths are
     [row.crossover_step.reasonCode, row.delivery_stride.reasonCode],
     ["camera_motion_unclear", "camera_motion_unclear"],
   );
+});
+
+test("a back foot that is drawn too short on tiptoe has not left the ground", () => {
+  const [track, truth] = [perfectTrack(), truthOf()];
+  const [ankle, toe] = [ANKLES[1], TOES[1]];
+  const flat = track.frames[truth.moments.bfc + 12];
+  const frames = track.frames.map((points, frame) => {
+    if (!points || frame < truth.moments.bfc + 12) return points;
+    const [x, y, sure] = points[toe];
+    const rise = Math.min(flat[ankle][1] - points[ankle][1], 0.6 * distance(flat[ankle], flat[toe]));
+    return points.with(toe, [x, y - 0.8 * rise, sure]);
+  });
+  const { value } = read({ ...track, frames }).row.back_foot_contact_time;
+  assertNear(value, truth.measurements.back_foot_contact_time, 30);
 });
 
 test("the table adds up, and the live readouts equal it at each moment", () => {

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import * as fc from "fast-check";
 import { truthOf } from "../../../drawn/index.js";
 import { range } from "../../../engine/maths/numbers.js";
-import { MEASUREMENTS } from "../../../rules/measurementList.js";
+import { MEASUREMENTS, MOMENTS } from "../../../rules/measurementList.js";
 import { assertNear } from "../../support/assertNear.js";
 import { mapLandmarks, perfectTrack, read, resampled } from "./tracks.js";
 
@@ -110,6 +110,14 @@ test("a capture rate that is out by two or more keeps the angles and loses the t
   }
   for (const fps of [190, 240, 310])
     assert.deepEqual(reasons(read(resampled(track, allFrames, fps)), TIMINGS), [null], `${fps} fps`);
+});
+
+test("how far out a capture rate is does not move the moments", () => {
+  const [slow, fast] = [30, 1920].map((fps) => read(resampled(track, allFrames, fps)).moments);
+  for (const type of MOMENTS) {
+    assertNear(slow[type], truth.moments[type], 3, `${type} at 30 fps`);
+    assertNear(fast[type], slow[type], 1, `${type} at 1920 fps`);
+  }
 });
 
 test("when an export's speed changes part-way, no wrong timing is shown", () => {

@@ -1,9 +1,7 @@
 import { readFile, rename, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
-import { readKeyFrames } from "../coach/pdf/readKeyFrames.js";
 import { rethrowPlainly } from "../engine/errors.js";
 import { analyseClips, ClipRefusal, unfinishedAnalysis } from "../engine/index.js";
-import { localDay } from "../rules/calendarDays.js";
 import { VIEWS } from "../rules/measurementList.js";
 import { inLanguage, wording } from "../rules/wording.js";
 import { EXIT, oneLine } from "./ending.js";
@@ -34,9 +32,11 @@ async function writeWhole(path, content) {
 }
 
 async function withReport(analysis, { out, lang }) {
-  const [{ writeReport }, { reportPdf }] = await Promise.all([
+  const [{ writeReport }, { readKeyFrames }, { reportPdf }, { localDay }] = await Promise.all([
     import("../coach/report.js"),
+    import("../coach/pdf/readKeyFrames.js"),
     import("../coach/pdf/reportPdf.js"),
+    import("../rules/calendarDays.js"),
   ]);
   const date = localDay(new Date());
   const report = writeReport({ measurements: analysis.measurements, lang, startDate: date });

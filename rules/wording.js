@@ -23,7 +23,9 @@ const i18n = translatorFor(WORDS);
 /** The words for everything that the engine reports by code, in one language. */
 export function wording(lang = "en") {
   const t = i18n.getFixedT(lang);
-  const unit = (code) => t(`unit.${code}`);
+  // An overlay asks for a unit thousands of times.
+  const units = {};
+  const unit = (code) => (units[code] ??= t(`unit.${code}`));
   // A file that proves bad only once it is decoded fails with a refusal's code.
   const reason = (code, params) => t([`reason.${code}`, `refusal.${code}`], params);
   return {

@@ -61,7 +61,6 @@ export function* overlayCues({ track, reading, view, words }, picture, fps, part
   const [scaleX, scaleY] = [picture.width / track.width, picture.height / track.height];
   const { frames } = track;
   const trunks = frames.map((points) => points && scaleY * trunkLength(points));
-  const degrees = words.unit("deg");
   const valueAt = ({ series }, frame) => reading.series?.[series]?.[frame] ?? null;
   const readouts = readoutsOf(reading, view).filter((readout) => frames.some((_, n) => valueAt(readout, n) !== null));
 
@@ -72,7 +71,7 @@ export function* overlayCues({ track, reading, view, words }, picture, fps, part
     const pen = penFor(median(nearby.filter(Number.isFinite)), size);
     const shown = readouts.flatMap((readout) => {
       const value = valueAt(readout, frame);
-      return value === null ? [] : { ...readout, ...readout.angle(points, value), text: `${value}${degrees}` };
+      return value === null ? [] : { ...readout, ...readout.angle(points, value), text: words.value(value, "deg") };
     });
     const shapes = [
       ...skeletonShapes(skeletonLines(points, reading.joints?.arm), shown, pen),

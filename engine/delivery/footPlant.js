@@ -61,6 +61,7 @@ function restingPlace(core, side, drift) {
 
 /** The foot in each of `outward`, with its gap from the resting place. It is followed by nearness, not by its label. */
 function feetAlong(outward, place, { parts, along, onTiptoe }, leg) {
+  const ankleReach = distance(place.ankle, place.toe) + TIPTOE_PLAY * leg;
   let previous = place.ankle;
   return outward.map((pose) => {
     const spotOf = (joint) => {
@@ -72,7 +73,6 @@ function feetAlong(outward, place, { parts, along, onTiptoe }, leg) {
       (each) => distance(spotOf(ANKLES[each]), previous) * (each === place.side ? 1 : OTHER_FOOT_HANDICAP),
     );
     previous = spotOf(ANKLES[side]);
-    const ankleReach = distance(place.ankle, place.toe) + TIPTOE_PLAY * leg;
     const mostLift = onTiptoe ? place.toe[1] - previous[1] - ankleReach : Infinity;
     const gaps = parts.map((part) => {
       const [[x, y], rest] = [spotOf(PARTS[part][side]), place[part]];

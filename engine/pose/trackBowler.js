@@ -49,10 +49,9 @@ export async function trackBowler(pool, store, clip, { signal, onProgress } = {}
   const frames = freshFrames.filter((frame) => crops[frame]);
   const bounds = await viewer.run("bounds", { frame: swing?.top.frame ?? 0 });
   const swingsAway = (frame) => (swing ? (timesMs[frame] - swing.top.ms) / swing.spanMs : Infinity);
-  const within =
-    ([before, after]) =>
-    (frame) =>
-      swingsAway(frame) > -before && swingsAway(frame) < after;
+  const isWithin = (frame, [before, after]) => swingsAway(frame) > -before && swingsAway(frame) < after;
+  const stride = frames.filter((frame) => isWithin(frame, STRIDE_SWINGS));
+  const elsewhere = frames.filter((frame) => !isWithin(frame, STRIDE_SWINGS));
 
   async function glanceAt(wanted, sightings) {
     const seen = new Set(sightings.map(({ frame }) => frame));
@@ -64,13 +63,12 @@ export async function trackBowler(pool, store, clip, { signal, onProgress } = {}
 
   async function study() {
     if (!swing) return { cameraMoves: [], close: [] };
-    const watched = searchFrames.filter((frame) => crops[frame]).filter(within(CAMERA_SWINGS));
+    const watched = searchFrames.filter((frame) => crops[frame] && isWithin(frame, CAMERA_SWINGS));
     const cameraMoves = await findCameraMoves(viewer, watched, crops, bounds);
     const close = await studyDelivery(viewer, bowler, frames, cameraMoves);
-    const missed = await glanceAt(frames.filter(within(STRIDE_SWINGS)), [...bowler.sightings, ...close]);
+    const missed = await glanceAt(stride, [...bowler.sightings, ...close]);
     return { cameraMoves, close: [...close, ...missed] };
   }
-  const elsewhere = frames.filter((frame) => !within(STRIDE_SWINGS)(frame));
   const [{ cameraMoves, close }, glances] = await Promise.all([study(), glanceAt(elsewhere, bowler.sightings)]);
 
   const sightings = [...bowler.sightings, ...close, ...glances];

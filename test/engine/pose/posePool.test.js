@@ -1,9 +1,9 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { openSync } from "node:fs";
 import { test } from "node:test";
 import { startPosePool } from "../../../engine/pose/posePool.js";
 import { startWatchdog } from "../../../engine/watchdog.js";
+import { descendantsOf } from "../../support/liveProcesses.js";
 import { scratchFolder } from "../../support/phoneFiles.js";
 
 const { at } = scratchFolder();
@@ -14,8 +14,8 @@ test("a pose process that stops answering fails its task and every later one", a
   const ask = () => pool.run("bounds", { width: 8, height: 8 }, { frame: 0 });
   assert.deepEqual(await ask(), [0, 0, 8, 8]);
 
-  const children = execFileSync("pgrep", ["-P", process.pid], { encoding: "utf8" }).trim().split("\n");
-  for (const pid of children) process.kill(Number(pid), "SIGSTOP");
+  const children = descendantsOf(process.pid).filter(({ command }) => command.includes("worker/main.js"));
+  for (const { pid } of children) process.kill(pid, "SIGSTOP");
   t.mock.timers.enable({ apis: ["setInterval"] });
   const asked = ask();
   t.mock.timers.tick(60_000);

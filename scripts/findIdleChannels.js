@@ -1,7 +1,7 @@
 // Rewrites engine/pose/models/idleChannels.json, which is needed only when @mediapipe/pose changes:
 //   node scripts/findIdleChannels.js
 // Each model is shown the sample clip, cut and coloured at random and far beyond the range of real video, so that
-// every channel that can answer does. None has been seen to answer for the first time after the first 150 pictures.
+// every channel that can answer does.
 import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { seeded } from "../drawn/random.js";
